@@ -1,0 +1,3 @@
+export * from './format.js';
+export * from './ledgerEntries.js';
+export * from './rates.js';
