@@ -1,0 +1,93 @@
+import { fetchCurrentUser, revokeSession, updateCurrentUser } from './api/currentUser';
+import { createQueryClient, persistQueryCache } from './storage/queryCache';
+import { deleteUserStores, openUserStore } from './storage/recordStore';
+
+export const CURRENT_USER_KEY = ['me'];
+
+const USER_ID_RECORD = { name: 'sessionUserId', version: 1 };
+
+/**
+ * Owns the current session: `{ userId, token, queryClient, userStore }`, with only `queryClient`
+ * while signed out. Each session has its own query client and store, so a response that arrives
+ * after sign-out can reach neither the disk nor the next user.
+ */
+export function createSessionManager({ apiClient, tokenStore, deviceStore, onChange }) {
+  let session = null;
+
+  function releaseSession() {
+    session?.stopPersisting?.();
+    session?.userStore?.close();
+  }
+
+  function replaceSession(nextSession) {
+    releaseSession();
+    session = nextSession;
+    apiClient.setToken(session.token ?? null);
+    onChange(session);
+  }
+
+  async function openSession({ token, userId, user }) {
+    const queryClient = createQueryClient();
+    const userStore = await openUserStore(userId);
+    const stopPersisting = await persistQueryCache(queryClient, userStore);
+    if (user) queryClient.setQueryData(CURRENT_USER_KEY, user);
+    replaceSession({ userId, token, queryClient, userStore, stopPersisting });
+  }
+
+  /** If the token cannot be stored, the session lasts until the app exits. */
+  async function signIn({ token, user }) {
+    await deviceStore.setValue(USER_ID_RECORD, user.id);
+    await Promise.allSettled([deleteUserStores(), tokenStore.setToken(token)]);
+    await openSession({ token, userId: user.id, user });
+  }
+
+  /** Ends the session on this device only, and deletes everything stored for its user. */
+  async function endSession() {
+    replaceSession({ queryClient: createQueryClient() });
+    await Promise.allSettled([
+      deleteUserStores(),
+      deviceStore.setValue(USER_ID_RECORD, null),
+      tokenStore.clearToken(),
+    ]);
+  }
+
+  /** Ends the session at once, then clears `pushToken` and revokes the token if online. */
+  async function signOut() {
+    const { token, queryClient } = session;
+    if (!token) return;
+    const client = apiClient.withOptions({ token });
+    const hasPushToken = Boolean(queryClient.getQueryData(CURRENT_USER_KEY)?.pushToken);
+    await endSession();
+    if (hasPushToken) await Promise.allSettled([updateCurrentUser(client, { pushToken: null })]);
+    await Promise.allSettled([revokeSession(client)]);
+  }
+
+  async function restoreSession() {
+    try {
+      const token = await tokenStore.getToken();
+      const userId = deviceStore.getValue(USER_ID_RECORD);
+      if (!token) {
+        await endSession();
+      } else if (userId) {
+        await openSession({ token, userId });
+      } else {
+        // The iOS keychain outlives a reinstall, and AsyncStorage does not.
+        await signIn({ token, user: await fetchCurrentUser(apiClient.withOptions({ token })) });
+      }
+    } catch {
+      replaceSession({ queryClient: createQueryClient() });
+    }
+  }
+
+  /** Restores the stored session and ends it on a 401. Returns a stop function. */
+  function start() {
+    const unsubscribe = apiClient.subscribe({ onUnauthorized: endSession });
+    restoreSession();
+    return () => {
+      unsubscribe();
+      releaseSession();
+    };
+  }
+
+  return { start, signIn, signOut, endSession };
+}

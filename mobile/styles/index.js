@@ -1,0 +1,2 @@
+export { createStyleHook, useAppTheme } from './ThemeContext';
+export { MIN_TOUCH_SIZE, radii, spacing, typography } from './theme';
