@@ -33,7 +33,13 @@ export function PreferencesProvider({ children }) {
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
 
   const preferences = useMemo(
-    () => ({ language, languagePreference, setLanguagePreference, themePreference, setThemePreference }),
+    () => ({
+      language,
+      languagePreference,
+      setLanguagePreference,
+      themePreference,
+      setThemePreference,
+    }),
     [language, languagePreference, setLanguagePreference, themePreference, setThemePreference],
   );
 

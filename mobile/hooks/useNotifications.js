@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useApiClient } from '../context/ServicesContext';
 import { fetchNotifications, markNotificationsRead } from '../services/api/notifications';
 import { useApiMutation } from './useApiMutation';
@@ -9,7 +11,8 @@ export function useNotifications(options) {
   const apiClient = useApiClient();
   return useInfiniteQuery({
     queryKey: NOTIFICATIONS_KEY,
-    queryFn: ({ pageParam, signal }) => fetchNotifications(apiClient, { cursor: pageParam, signal }),
+    queryFn: ({ pageParam, signal }) =>
+      fetchNotifications(apiClient, { cursor: pageParam, signal }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     ...options,
@@ -43,4 +46,18 @@ export function useMarkNotificationsRead() {
       );
     },
   });
+}
+
+/** Returns a function that marks a notification as read and opens its order, or else the wallet. */
+export function useOpenNotification() {
+  const navigation = useNavigation();
+  const { mutate: markRead } = useMarkNotificationsRead();
+  return useCallback(
+    ({ id, orderId, read }) => {
+      if (!read) markRead({ id });
+      if (orderId) navigation.navigate('Order', { orderId });
+      else navigation.navigate('Tabs', { screen: 'Wallet' }, { pop: true });
+    },
+    [markRead, navigation],
+  );
 }

@@ -16,11 +16,27 @@ export function BottomSheet({ visible, title, onClose, footer, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const safeAreaStyle = { marginTop: insets.top + spacing.xl, paddingBottom: insets.bottom + spacing.lg };
+  const safeAreaStyle = {
+    marginTop: insets.top + spacing.xl,
+    paddingBottom: insets.bottom + spacing.lg,
+  };
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} visible={visible} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      visible={visible}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable accessible={false} tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
         <FadeIn distance={80} onAccessibilityEscape={onClose} style={[styles.sheet, safeAreaStyle]}>
           <Row style={styles.titleRow}>
             <Text flex role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
@@ -28,7 +44,11 @@ export function BottomSheet({ visible, title, onClose, footer, children }) {
             </Text>
             <IconButton icon="close" label={t('common:actions.close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && (
@@ -44,7 +64,12 @@ export function BottomSheet({ visible, title, onClose, footer, children }) {
 
 const useStyles = createStyleHook(({ colors, radii }) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
-  sheet: { flexShrink: 1, borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl, backgroundColor: colors.card },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.card,
+  },
   titleRow: { paddingTop: spacing.md, paddingLeft: 20, paddingRight: spacing.sm },
   content: { gap: spacing.lg, paddingHorizontal: 20, paddingVertical: spacing.sm },
   footer: { paddingHorizontal: 20, paddingTop: spacing.md },

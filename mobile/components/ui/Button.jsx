@@ -16,7 +16,11 @@ const VARIANTS = {
 function getColorKeys(variant, disabled) {
   const { background, border } = VARIANTS[variant];
   if (!disabled) return VARIANTS[variant];
-  return { background: background && 'skeleton', border: border && 'border', content: 'textSecondary' };
+  return {
+    background: background && 'skeleton',
+    border: border && 'border',
+    content: 'textSecondary',
+  };
 }
 
 /**

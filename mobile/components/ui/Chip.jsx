@@ -18,6 +18,12 @@ export function Chip({ label, tone = 'neutral', icon, style }) {
 }
 
 const styles = StyleSheet.create({
-  chip: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 5, borderRadius: 14 },
+  chip: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: 14,
+  },
   label: { flexShrink: 1 },
 });

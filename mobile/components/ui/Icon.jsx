@@ -7,5 +7,7 @@ export const ICON_FONT = MaterialCommunityIcons.font;
 export function Icon({ name, size = 22, color = 'textSecondary', tone, style }) {
   const { colors, tones } = useAppTheme();
   const iconColor = tone ? tones[tone].foreground : colors[color];
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={iconColor} style={style} />;
+  return (
+    <MaterialCommunityIcons aria-hidden name={name} size={size} color={iconColor} style={style} />
+  );
 }

@@ -4,13 +4,34 @@ import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const ICON_COLORS = { plain: 'textSecondary', tonal: 'primary', raised: 'primary', filled: 'onPrimary', onHeader: 'onHeader' };
+const ICON_COLORS = {
+  plain: 'textSecondary',
+  tonal: 'primary',
+  raised: 'primary',
+  filled: 'onPrimary',
+  onHeader: 'onHeader',
+};
 
 /** A round button that shows only an icon. `label` is its accessible name. */
-export function IconButton({ icon, label, onPress, variant = 'plain', badgeCount = 0, disabled = false, style, ...props }) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  badgeCount = 0,
+  disabled = false,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={style} {...props}>
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={style}
+      {...props}
+    >
       <View style={[styles.disc, styles[variant], disabled && styles.disabled]}>
         <Icon name={icon} size={24} color={ICON_COLORS[variant]} />
         <CountBadge count={badgeCount} style={styles.badge} />

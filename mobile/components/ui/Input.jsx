@@ -66,7 +66,12 @@ export function Input({
           cursorColor={colors.primary}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          style={[styles.input, large && styles.large, inputProps.multiline && styles.multiline, inputStyle]}
+          style={[
+            styles.input,
+            large && styles.large,
+            inputProps.multiline && styles.multiline,
+            inputStyle,
+          ]}
           {...inputProps}
         />
         {Boolean(suffix) && (

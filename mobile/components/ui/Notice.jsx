@@ -15,10 +15,24 @@ export const TONE_ICONS = {
 };
 
 /** A tinted inline message. `action` is `{ label, onPress }`. */
-export function Notice({ tone = 'info', icon = TONE_ICONS[tone], title, message, action, role, style, children, ...props }) {
+export function Notice({
+  tone = 'info',
+  icon = TONE_ICONS[tone],
+  title,
+  message,
+  action,
+  role,
+  style,
+  children,
+  ...props
+}) {
   const { tones } = useAppTheme();
   return (
-    <Row align="flex-start" style={[styles.notice, { backgroundColor: tones[tone].background }, style]} {...props}>
+    <Row
+      align="flex-start"
+      style={[styles.notice, { backgroundColor: tones[tone].background }, style]}
+      {...props}
+    >
       <Icon name={icon} size={20} tone={tone} />
       <Column flex gap="sm">
         <Column accessible role={role} gap="none">
@@ -35,7 +49,11 @@ export function Notice({ tone = 'info', icon = TONE_ICONS[tone], title, message,
         </Column>
         {children}
         {action && (
-          <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
+          <Touchable
+            aria-label={action.label}
+            onPress={() => action.onPress()}
+            style={styles.action}
+          >
             <Text variant="label" tone={tone} style={styles.actionLabel}>
               {action.label}
             </Text>
@@ -49,6 +67,11 @@ export function Notice({ tone = 'info', icon = TONE_ICONS[tone], title, message,
 
 const styles = StyleSheet.create({
   notice: { gap: 10, paddingHorizontal: 14, paddingVertical: spacing.md, borderRadius: 14 },
-  action: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', marginVertical: -10 },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: -10,
+  },
   actionLabel: { flexShrink: 1 },
 });

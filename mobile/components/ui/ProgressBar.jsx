@@ -10,13 +10,26 @@ export function ProgressBar({ fraction, label }) {
   const entrance = useEntranceProgress(800);
   const widthStyle = useAnimatedStyle(() => ({ width: `${percent * entrance.get()}%` }));
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
       <Animated.View style={[styles.fill, widthStyle]} />
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ colors, radii }) => ({
-  track: { height: 10, overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.skeleton },
+  track: {
+    height: 10,
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.skeleton,
+  },
   fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.brand },
 }));

@@ -4,8 +4,18 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const PAGE_COLORS = { track: 'skeleton', thumb: 'primary', selected: 'onPrimary', unselected: 'text' };
-const HEADER_COLORS = { track: 'headerTile', thumb: 'headerButton', selected: 'onHeaderButton', unselected: 'onHeader' };
+const PAGE_COLORS = {
+  track: 'skeleton',
+  thumb: 'primary',
+  selected: 'onPrimary',
+  unselected: 'text',
+};
+const HEADER_COLORS = {
+  track: 'headerTile',
+  thumb: 'headerButton',
+  selected: 'onHeaderButton',
+  unselected: 'onHeader',
+};
 
 /** Selects one of two or three `options`, each `{ value, label, icon? }`. Wraps with large text. */
 export function SegmentedControl({ label, options, value, onChange, onHeader = false, style }) {
@@ -13,7 +23,11 @@ export function SegmentedControl({ label, options, value, onChange, onHeader = f
   const { colors } = useAppTheme();
   const colorKeys = onHeader ? HEADER_COLORS : PAGE_COLORS;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors[colorKeys.track] }, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors[colorKeys.track] }, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? colorKeys.selected : colorKeys.unselected;

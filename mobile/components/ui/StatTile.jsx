@@ -26,7 +26,11 @@ export function StatTile({ icon, tone, value, label, onHeader = false, ...props 
   return (
     <Container
       accessible
-      style={[styles.tile, onHeader && styles.onHeader, { flexBasis: MIN_TILE_WIDTH * Math.max(fontScale, 1) }]}
+      style={[
+        styles.tile,
+        onHeader && styles.onHeader,
+        { flexBasis: MIN_TILE_WIDTH * Math.max(fontScale, 1) },
+      ]}
       {...props}
     >
       {icon && !onHeader && <IconTile icon={icon} tone={tone} size={36} />}

@@ -8,15 +8,32 @@ import { RowLabel } from './ListRow';
 export function SwitchRow({ value, onChange, disabled = false, padded = true, ...labelProps }) {
   return (
     <Row style={padded && styles.padded}>
-      <Pressable accessible={false} tabIndex={-1} disabled={disabled} onPress={() => onChange(!value)} style={styles.label}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.label}
+      >
         <RowLabel {...labelProps} />
       </Pressable>
-      <Switch aria-label={labelProps.title} value={value} disabled={disabled} onValueChange={onChange} />
+      <Switch
+        aria-label={labelProps.title}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   padded: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  label: { flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  label: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
 });

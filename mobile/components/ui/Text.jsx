@@ -8,7 +8,12 @@ export function Text({ variant = 'body', color = 'text', tone, align, flex, styl
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'display' ? 1.4 : 2}
-      style={[typography[variant], { color: textColor, textAlign: align }, flex && { flex: 1 }, style]}
+      style={[
+        typography[variant],
+        { color: textColor, textAlign: align },
+        flex && { flex: 1 },
+        style,
+      ]}
       {...props}
     />
   );

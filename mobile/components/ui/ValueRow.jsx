@@ -7,7 +7,11 @@ import { Text } from './Text';
 export function ValueRow({ label, value, strong = false, color = 'text', ...props }) {
   return (
     <Row accessible wrap gap="none" align="baseline" style={styles.row} {...props}>
-      <Text variant={strong ? 'bodyStrong' : 'body'} color={strong ? 'text' : 'textSecondary'} style={styles.label}>
+      <Text
+        variant={strong ? 'bodyStrong' : 'body'}
+        color={strong ? 'text' : 'textSecondary'}
+        style={styles.label}
+      >
         {label}
       </Text>
       <Text variant={strong ? 'heading' : 'bodyStrong'} color={color} style={styles.value}>

@@ -12,7 +12,7 @@ function parseError({ status, data }) {
   const body = data?.error;
   // A 503 with a more specific code reports one feature as unavailable, not the whole backend.
   const isBackendDown =
-    UNAVAILABLE_STATUSES.includes(status) && (!body?.code || body.code === 'service_unavailable');
+    UNAVAILABLE_STATUSES.includes(status) && (!body?.code || body.code === 'unavailable');
   if (status === 0 || isBackendDown) return new ApiError({ status, code: OFFLINE_CODE });
   return new ApiError({ code: 'unexpected_response', ...body, status });
 }
@@ -79,7 +79,8 @@ export function createApiClient({ baseUrl, adapter }) {
     });
     const error = parseError(response);
     // A late 401 for an earlier session's token must not end the current session.
-    const isSessionRejected = response.status === 401 && token !== null && token === sessionToken;
+    const isSessionRejected =
+      error?.code === 'unauthorized' && token !== null && token === sessionToken;
     for (const listener of listeners) {
       listener.onReachability?.(!isOfflineError(error));
       if (isSessionRejected) listener.onUnauthorized?.();

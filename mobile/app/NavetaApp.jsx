@@ -1,0 +1,65 @@
+import { useFonts } from 'expo-font';
+import { useEffect, useMemo, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from '../components/common';
+import { ICON_FONT } from '../components/ui/Icon';
+import { PreferencesProvider } from '../context/PreferencesContext';
+import { ServicesContext } from '../context/ServicesContext';
+import { SessionProvider } from '../context/SessionContext';
+import { ToastProvider } from '../context/ToastContext';
+import { monitorConnectivity } from '../services/connectivity';
+import { openDeviceStore } from '../services/storage/recordStore';
+import RootNavigator from './navigation/RootNavigator';
+
+/**
+ * The root component. The entry point passes in the API client and the device services.
+ * `notifier` is optional, and `children` are mounted above the navigator.
+ */
+export default function NavetaApp({
+  apiClient,
+  tokenStore,
+  MapView,
+  deviceWallet,
+  notifier,
+  navigationRef,
+  children,
+}) {
+  const [isFontLoaded, fontError] = useFonts(ICON_FONT);
+  const [deviceStore, setDeviceStore] = useState(null);
+  const services = useMemo(
+    () => ({ apiClient, tokenStore, MapView, deviceWallet, notifier, deviceStore }),
+    [apiClient, tokenStore, MapView, deviceWallet, notifier, deviceStore],
+  );
+
+  useEffect(() => {
+    openDeviceStore().then(setDeviceStore);
+  }, []);
+  useEffect(() => monitorConnectivity(apiClient), [apiClient]);
+
+  if (!deviceStore || !(isFontLoaded || fontError)) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <PreferencesProvider>
+              <ErrorBoundary>
+                <ToastProvider>
+                  <SessionProvider>
+                    <Portal.Host>
+                      <RootNavigator navigationRef={navigationRef} />
+                      {children}
+                    </Portal.Host>
+                  </SessionProvider>
+                </ToastProvider>
+              </ErrorBoundary>
+            </PreferencesProvider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../components/common';
+
+export default function WithdrawScreen() {
+  return <Screen title="Withdraw" />;
+}

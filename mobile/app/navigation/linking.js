@@ -1,0 +1,20 @@
+import { routesByStage } from '../routes';
+import { tabRoutes } from '../routes/tabRoutes';
+
+function createPathConfig(routes) {
+  return Object.fromEntries(
+    routes.map(({ name, path, parse }) => [
+      name,
+      name === 'Tabs' ? { screens: createPathConfig(tabRoutes) } : { path, parse },
+    ]),
+  );
+}
+
+/** Creates the deep links of `stage`. A linked screen opens above the initial one, so Back works. */
+export function createLinking(stage) {
+  const routes = routesByStage[stage];
+  return {
+    prefixes: ['naveta://'],
+    config: { initialRouteName: routes[0].name, screens: createPathConfig(routes) },
+  };
+}

@@ -1,0 +1,3 @@
+import NewOrderScreen from '../NewOrderScreen';
+
+export const mapRoutes = [{ name: 'NewOrder', component: NewOrderScreen, path: 'new-order' }];

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common';
+
+export default function ProgressScreen() {
+  return <Screen title="Progress" />;
+}

@@ -1,0 +1,16 @@
+export { Celebration } from './Celebration';
+export { ConfirmDialog } from './ConfirmDialog';
+export { DiscardGuard } from './DiscardGuard';
+export { ErrorBoundary } from './ErrorBoundary';
+export { ErrorNotice } from './ErrorNotice';
+export { FullScreenMessage } from './FullScreenMessage';
+export { HeaderGradient } from './HeaderGradient';
+export { Logo } from './Logo';
+export { OfflineBanner } from './OfflineBanner';
+export { OnlineButton } from './OnlineButton';
+export { PagedList } from './PagedList';
+export { ErrorState, QueryView } from './QueryView';
+export { Screen } from './Screen';
+export { useContentPadding, useScreenInsets } from './screenLayout';
+export { STATUS_STYLES, StatusChip } from './StatusChip';
+export { TextField } from './TextField';

@@ -1,0 +1,25 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import * as SplashScreen from 'expo-splash-screen';
+import NavetaApp from './app/NavetaApp';
+import { createApiClient } from './services/api/client';
+import { deviceWallet } from './services/device/deviceWallet';
+import { NativeMapView } from './services/device/NativeMapView';
+import { secureTokenStore } from './services/device/secureTokenStore';
+
+const apiClient = createApiClient({ baseUrl: Constants.expoConfig.extra.apiUrl });
+
+function ProductionApp() {
+  return (
+    <NavetaApp
+      apiClient={apiClient}
+      tokenStore={secureTokenStore}
+      MapView={NativeMapView}
+      deviceWallet={deviceWallet}
+    />
+  );
+}
+
+// The splash screen stays until the stored session is restored.
+SplashScreen.preventAutoHideAsync();
+registerRootComponent(ProductionApp);

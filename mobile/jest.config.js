@@ -1,0 +1,31 @@
+/** Prefixes of the packages that ship untranspiled code or ES modules only. */
+const TRANSFORMED_PACKAGES = [
+  '@expo',
+  '@formatjs',
+  '@react-native',
+  '@react-navigation',
+  '@rnw-community',
+  '@shopify/flash-list',
+  'expo',
+  'kdbush',
+  'react-native',
+  'standard-navigation',
+  'supercluster',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
+    setupFiles: ['<rootDir>/test/support/nativeMocks.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test of a run also pays for transforming the lazily loaded modules.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,66 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { createFakeBackend, renderApp } from '../support';
+
+function renderSignedIn(userFields, options) {
+  const backend = createFakeBackend();
+  return renderApp({ backend, user: backend.createUser(userFields), ...options });
+}
+
+function getTabLabels() {
+  return screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
+}
+
+test('a signed-out app opens on Welcome', async () => {
+  const app = await renderApp();
+  expect(app.getCurrentRoute().name).toBe('Welcome');
+});
+
+test.each([
+  [{ displayName: '', activeRole: null }, 'DisplayName'],
+  [{ activeRole: null }, 'RolePicker'],
+  [{ activeRole: 'recycler' }, 'Home'],
+  [{ activeRole: 'collector' }, 'Map'],
+])('a user with %j opens on %s', async (userFields, expectedRoute) => {
+  const app = await renderSignedIn(userFields);
+  expect(app.getCurrentRoute().name).toBe(expectedRoute);
+});
+
+test.each([
+  ['recycler', ['Home', 'Progress', 'New order', 'Wallet', 'Profile']],
+  ['collector', ['Run', 'Progress', 'Map', 'Wallet', 'Profile']],
+])('the tab bar follows the %s role', async (activeRole, expectedLabels) => {
+  await renderSignedIn({ activeRole });
+  expect(getTabLabels()).toEqual(expectedLabels);
+});
+
+test("the recycler's centre button opens the order form", async () => {
+  const app = await renderSignedIn({ activeRole: 'recycler' });
+  await userEvent.press(screen.getByRole('tab', { name: 'New order' }));
+  expect(app.getCurrentRoute().name).toBe('NewOrder');
+});
+
+test("a role switch opens the new role's home", async () => {
+  const app = await renderSignedIn({ activeRole: 'recycler' }, { route: 'Profile' });
+  await app.navigate('RolePicker');
+
+  await app.apiClient.patch('/me', { activeRole: 'collector' });
+  await app.getQueryClient().invalidateQueries({ queryKey: ['me'] });
+
+  expect(await screen.findByRole('tab', { name: 'Map', selected: true })).toBeOnTheScreen();
+});
+
+test('a deep link opens its screen with its parameters', async () => {
+  const app = await renderSignedIn({}, { url: 'naveta://help?topic=bottles' });
+  expect(app.getCurrentRoute()).toMatchObject({ name: 'Help', params: { topic: 'bottles' } });
+});
+
+test('Back from a deep link leads to the home screen', async () => {
+  const app = await renderSignedIn({}, { url: 'naveta://notifications' });
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  expect(app.getCurrentRoute().name).toBe('Home');
+});
+
+test('a deep link to a private screen leads a signed-out user to Welcome', async () => {
+  const app = await renderApp({ url: 'naveta://wallet' });
+  expect(app.getCurrentRoute().name).toBe('Welcome');
+});
