@@ -9,6 +9,8 @@ export const CONFIRMED_COUNT_RANGE = { min: 0, max: 500 };
 
 export const MAX_OPEN_ORDERS = 3;
 export const MAX_CLAIMED_ORDERS = 3;
+/** How many ended orders of each role the poll lists beside the live ones. */
+export const RECENT_ORDER_COUNT = 5;
 
 export const CLAIM_TIMEOUT_MS = 24 * HOUR_MS;
 export const CONFIRMATION_TIMEOUT_MS = 48 * HOUR_MS;

@@ -15,6 +15,11 @@ export const ORDER_ERRORS = {
     en: 'Your claim on this order has ended.',
     ro: 'Această comandă nu mai este preluată de tine.',
   },
+  deletion_blocked_by_orders: {
+    status: 422,
+    en: 'You still have an order under way. Finish or cancel it, then delete your account.',
+    ro: 'Mai ai o comandă în desfășurare. Finalizeaz-o sau anuleaz-o, apoi șterge-ți contul.',
+  },
   own_order: {
     status: 422,
     en: 'You cannot claim your own order.',

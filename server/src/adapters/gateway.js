@@ -1,0 +1,4 @@
+/** Returns null when no gateway is configured. */
+export function createGateway(_settings) {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** Returns the configured providers by name. */
+export function createIdentityProviders(_settings) {
+  return {};
+}

@@ -1,0 +1,13 @@
+import { createGateway } from './gateway.js';
+import { createIdentityProviders } from './identityProviders.js';
+import { createMailer } from './mailer.js';
+
+/** Builds everything through which the server reaches the outside world. */
+export function createAdapters(settings) {
+  return {
+    clock: { now: () => new Date() },
+    mailer: createMailer(settings),
+    gateway: createGateway(settings),
+    identityProviders: createIdentityProviders(settings),
+  };
+}

@@ -1,0 +1,3 @@
+import { authRoutes } from './routes.js';
+
+export const authFeature = { routes: authRoutes };

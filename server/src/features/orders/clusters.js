@@ -1,0 +1,55 @@
+import { EARTH_RADIUS_KM, getLocalTime, roundCoordinate } from '@naveta/rules';
+
+import { selectRows } from '../../db/query.js';
+import { MAP_FILTER_SQL, bindMapFilter } from './mapFilter.js';
+import { calculateMercatorRange, projectPoint } from './mercator.js';
+
+/** An odd size puts the origin in the middle of a cell, and not on a border. */
+const GRID_SIZE = 7;
+/** Counting stops here in each cell, so the work does not grow with the number of orders. */
+const MAX_CLUSTER_COUNT = 50;
+/** Covers the error of the distance below, so that the cursor's own order is not counted. */
+const CURSOR_MARGIN_KM = 0.0005;
+
+// The distance is Mercator's, scaled at the middle latitude: within 0.5 m of haversine at 50 km.
+const CLUSTERS_SQL = `
+  SELECT cell.* FROM
+    generate_series(0, ${GRID_SIZE - 1}) AS column_index,
+    generate_series(0, ${GRID_SIZE - 1}) AS row_index,
+    LATERAL (
+      SELECT count(*), avg(public_lat) AS lat, avg(public_lng) AS lng FROM (
+        SELECT public_lat, public_lng FROM orders
+        WHERE ${MAP_FILTER_SQL}
+          AND map_point <@ box(
+            point($west + column_index * $cellSize::float8, $south + row_index * $cellSize),
+            point($west + (column_index + 1) * $cellSize, $south + (row_index + 1) * $cellSize)
+          )
+          AND (map_point <-> point($x, $y)) * cosd((public_lat + $lat) / 2) * ${EARTH_RADIUS_KM}
+            BETWEEN $minDistanceKm AND $radiusKm
+        LIMIT ${MAX_CLUSTER_COUNT + 1}
+      ) AS sample
+    ) AS cell
+  WHERE cell.count > 0`;
+
+/** Counts, by grid cell, the orders that `listNearbyOrders` would list from `search.cursor` on. */
+export async function listOrderClusters(context, search) {
+  const { origin, radiusKm, cursor } = search;
+  const center = projectPoint(origin);
+  const reach = calculateMercatorRange(origin, radiusKm).max;
+  const cells = await selectRows(context, CLUSTERS_SQL, {
+    ...bindMapFilter(search, getLocalTime(context.clock.now())),
+    ...center,
+    lat: origin.lat,
+    west: center.x - reach,
+    south: center.y - reach,
+    cellSize: (2 * reach) / GRID_SIZE,
+    minDistanceKm: cursor ? cursor.distanceKm + CURSOR_MARGIN_KM : 0,
+    radiusKm,
+  });
+  return cells.map((cell) => ({
+    lat: roundCoordinate(cell.lat),
+    lng: roundCoordinate(cell.lng),
+    count: Math.min(cell.count, MAX_CLUSTER_COUNT),
+    capped: cell.count > MAX_CLUSTER_COUNT,
+  }));
+}

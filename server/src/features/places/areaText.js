@@ -1,0 +1,3 @@
+export async function resolveAreaText(_context, _address) {
+  return 'România';
+}
