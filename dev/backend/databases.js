@@ -1,0 +1,41 @@
+import { randomBytes } from 'node:crypto';
+
+import { parseDatabaseUrl, readEnvironment } from '@naveta/server/src/config/settings.js';
+import { migrateDatabase } from '@naveta/server/src/db/migrate.js';
+import { selectRows } from '@naveta/server/src/db/query.js';
+import { runWithDatabase } from '@naveta/server/src/openDatabase.js';
+
+const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/naveta_dev';
+
+export function getDevelopmentDatabaseUrl() {
+  return parseDatabaseUrl({ DATABASE_URL: readEnvironment().DATABASE_URL || DEFAULT_DATABASE_URL });
+}
+
+/** The address of another database on the server at DATABASE_URL. */
+function buildDatabaseUrl(databaseName) {
+  const url = new URL(getDevelopmentDatabaseUrl());
+  url.pathname = databaseName;
+  return url.href;
+}
+
+/** Runs `sql` in the server's `postgres` database, and not in the one that DATABASE_URL names. */
+export function queryMaintenanceDatabase(sql, bind) {
+  return runWithDatabase(buildDatabaseUrl('postgres'), (database) =>
+    selectRows(database, sql, bind),
+  );
+}
+
+/** Creates a database with a random name, and returns its `name`, `url` and `drop()`. */
+export async function createThrowawayDatabase({ migrate = true } = {}) {
+  const name = `naveta_test_${randomBytes(8).toString('hex')}`;
+  const url = buildDatabaseUrl(name);
+  const drop = () => queryMaintenanceDatabase(`DROP DATABASE ${name} WITH (FORCE)`);
+  await queryMaintenanceDatabase(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+  try {
+    if (migrate) await runWithDatabase(url, migrateDatabase);
+  } catch (error) {
+    await drop();
+    throw error;
+  }
+  return { name, url, drop };
+}
