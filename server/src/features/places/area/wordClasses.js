@@ -1,0 +1,92 @@
+/** Classifies the words of a typed street name. Each function takes a token. */
+import { isGivenName } from '../text/givenNames.js';
+import { splitWords } from '../text/normalize.js';
+import { CONNECTORS, MARKERS } from '../text/vocabulary.js';
+
+const MIN_WORD_LENGTH = 3;
+const MAX_WORD_LENGTH = 18;
+
+const ROMAN_NUMERAL = /^m{0,3}(c[md]|d?c{0,3})(x[cl]|l?x{0,3})(i[xv]|v?i{0,4})$/;
+
+const NUMBER_WORDS = new Set(
+  splitWords(`zero unu una unul doi doua trei patru cinci sase sapte opt noua zece suta sute mie mii
+    intai intaiul prima primul doilea treia treilea patra patrulea cincea cincilea sasea saselea
+    saptea saptelea opta optulea noualea zecea zecelea one two three four five six seven eight nine
+    ten eleven twelve twenty thirty forty fifty egy ketto harom negy hat het nyolc kilenc tiz`),
+);
+
+/** Number words written together, or glued to a name: "douazecisitrei", "cinspe", "teilordoi". */
+const GLUED_NUMBER_WORD =
+  /zece|zeci(?!lor|mal)|suta$|sute|[sz]pe$|teen$|(unu|doi|doua|trei|patru|cinci|sase|sapte|opt|noua)$/;
+
+/** Letters after an ending that closes a word: "florilorpopescu", "florilorxii", "uniriibl". */
+const GLUED_AFTER_ENDING = /...([ei]lor|ului|escu).|...(ii|iei)(?!l|t)../;
+
+/** Words that never name a street, but describe a home or its residents. */
+const PERSONAL_WORDS = new Set(
+  splitWords('mea meu noastra acasa mine noi mama tata bunica bunicul bunicii mamei vecinului'),
+);
+
+/** Nouns that need a complement: "Valea Roșie", "Fabrica de Chibrituri", "Popa Șapcă". */
+const LEADING_NOUNS = new Set(
+  splitWords(`alba baba baia balta banu banul barajul bariera biserica campia campul canalul cetatea
+    cheile coasta costea crisul curtea dealu dealul delea dumbrava fabrica fantana gara gradina gura
+    izvorul lacul lunca malul manastirea moara mos movila muntele muntii padurea paraul parcul
+    piatra piscul plaiul podu podul poiana popa ramnicu raul rm satu sf sfanta sfantu sfantul
+    sfintii targu targul tg turnu turnul vadul valea varful vatra`),
+);
+
+const ADJECTIVES = new Set(
+  splitWords(`alb alba batran bun domneasca frumoasa ingusta inalt larga lung lunga mare mari mic
+    mica mici neagra negru nou noua noi principala rece rosie rosu sarat scurta seaca secundara
+    veche vechi verde voda voievod centrala nationala industriala`),
+);
+
+/** Given names that are whole street names, so that a surname after one may be a resident's. */
+const MONONYMS = new Set(splitWords('traian decebal horea horia ovidiu aurelian doina'));
+
+export function isNumberWord({ folded }) {
+  return NUMBER_WORDS.has(folded) || GLUED_NUMBER_WORD.test(folded) || ROMAN_NUMERAL.test(folded);
+}
+
+/** Tells whether `token` is one plain word that neither is nor hides a number or a remark. */
+export function isNameWord(token) {
+  if (token?.kind !== 'word') return false;
+  const { folded } = token;
+  return (
+    /^[a-z]+$/.test(folded) &&
+    folded.length >= MIN_WORD_LENGTH &&
+    folded.length <= MAX_WORD_LENGTH &&
+    !isNumberWord(token) &&
+    !GLUED_AFTER_ENDING.test(folded) &&
+    !MARKERS.has(folded) &&
+    !CONNECTORS.has(folded) &&
+    !PERSONAL_WORDS.has(folded)
+  );
+}
+
+/** A genitive ends a street's name: "Florilor", "Lotrului", "Unirii", "Victoriei". */
+export function isGenitive(token) {
+  return /..(lor|ului|ii|ei)$/.test(token.folded) && !isGivenName(token);
+}
+
+/** Excludes the genitives that are also surnames: "Amariei", "Bordei". */
+export function isImpersonalGenitive(token) {
+  return isGenitive(token) && /(lor|ului|ii|^[^a].*[it]ei)$/.test(token.folded);
+}
+
+export function hasSurnameEnding({ folded }) {
+  return /(escu|anu|iu|ovici)$/.test(folded);
+}
+
+export function isLeadingNoun({ folded }) {
+  return LEADING_NOUNS.has(folded);
+}
+
+export function isAdjective({ folded }) {
+  return ADJECTIVES.has(folded);
+}
+
+export function isMononym({ folded }) {
+  return MONONYMS.has(folded);
+}

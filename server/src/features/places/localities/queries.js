@@ -1,0 +1,48 @@
+import { selectRow, selectRows } from '../../../db/query.js';
+
+const MAX_COMPLETION_COUNT = 8;
+
+/** Selects the row aliased `locality` as one object. */
+export const LOCALITY_SQL = `
+  json_build_object(
+    'id', locality.id, 'name', locality.name, 'county', locality.county,
+    'population', locality.population, 'radiusKm', locality.radius_km,
+    'lat', locality.lat, 'lng', locality.lng
+  ) AS locality`;
+
+// The order of completions approximates search/ranking.js, which then ranks them exactly.
+const FIND_BY_NAME_SQL = `
+  SELECT key, false AS "isCompletion", ${LOCALITY_SQL}
+  FROM places.locality_names
+  JOIN places.localities AS locality ON locality.id = locality_id
+  WHERE key = ANY($keys)
+  UNION ALL
+  SELECT prefix, true, completion.locality
+  FROM unnest($prefixes::text[]) AS prefix,
+  LATERAL (
+    SELECT ${LOCALITY_SQL}
+    FROM places.localities AS locality
+    WHERE id = ANY(ARRAY(
+      SELECT locality_id FROM places.locality_names
+      WHERE key > prefix AND key < prefix || '~' AND (NOT is_alias OR length(prefix) > 4)
+    ))
+    ORDER BY greatest(population, 10000)::float8 ^ 1.5
+      / (3 + coalesce(places.estimate_distance_km(lat, lng, $lat, $lng), 0)) DESC, population DESC
+    LIMIT ${MAX_COMPLETION_COUNT}
+  ) AS completion`;
+
+/**
+ * Finds the localities named by one of `keys`, and the best that start with one of `prefixes`.
+ * Returns rows `{ key, isCompletion, locality }`, where `key` is the key or prefix that matched.
+ */
+export async function findLocalitiesByName(context, { keys, prefixes, position }) {
+  if (keys.length === 0) return [];
+  const { lat = null, lng = null } = position ?? {};
+  return selectRows(context, FIND_BY_NAME_SQL, { keys, prefixes, lat, lng });
+}
+
+/** Returns the locality that a point most likely belongs to, however far away. */
+export async function findLocalityAt(context, { lat, lng }) {
+  const sql = `SELECT ${LOCALITY_SQL} FROM places.find_locality($lat, $lng) AS locality`;
+  return (await selectRow(context, sql, { lat, lng })).locality;
+}

@@ -1,0 +1,39 @@
+import { toPlace } from '../formatPlace.js';
+import { parseAddress } from '../text/parseAddress.js';
+import { locateHouses } from './houses.js';
+import { matchAddress, matchLocalities } from './matchAddress.js';
+import { sortByScore } from './ranking.js';
+
+const MAX_PLACE_COUNT = 8;
+const MAX_STREET_COUNT = 12;
+
+function formatResult({ street, locality, point, houseLabel }) {
+  if (!street) return toPlace({ locality });
+  return toPlace({ locality: street.locality, streetName: street.name, houseLabel, point });
+}
+
+/** Several parses can find one street or locality, so only its best result is kept. */
+function toPlaces(results) {
+  const placesById = new Map();
+  for (const result of sortByScore(results)) {
+    const id = result.street ? `street ${result.street.id}` : `locality ${result.locality.id}`;
+    if (!placesById.has(id)) placesById.set(id, formatResult(result));
+    if (placesById.size === MAX_PLACE_COUNT) break;
+  }
+  return [...placesById.values()];
+}
+
+/** Returns the places that `text` may mean, best first. `position` favours what is near. */
+export async function searchPlaces(context, { text, position = null }) {
+  const { streetResults, localityResults } = await matchAddress(
+    context,
+    parseAddress(text),
+    position,
+  );
+  const locatedResults = await locateHouses(context, streetResults.slice(0, MAX_STREET_COUNT));
+  return toPlaces([...locatedResults, ...localityResults]);
+}
+
+export async function searchLocalities(context, { text, position = null }) {
+  return toPlaces(await matchLocalities(context, parseAddress(text), position));
+}

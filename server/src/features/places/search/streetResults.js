@@ -1,0 +1,90 @@
+/** A request is one way to read a parse: some of its words as a street, within some localities. */
+import { isNearLocality } from '../localities/extent.js';
+import { parseStreetName } from '../text/streetName.js';
+import { isMinorWord } from '../text/vocabulary.js';
+import { scoreStreetName } from './matchName.js';
+import { NEARBY_KM } from './mentions.js';
+import { scoreStreetLocation, WEIGHTS } from './ranking.js';
+import { findCorrections, findStreetCandidates } from './streetQueries.js';
+
+const MAX_REQUEST_COUNT = 8;
+const MAX_STREET_WORD_COUNT = 12;
+
+function listLocalityMatches(mentions) {
+  return mentions.flatMap(({ matches }, mentionIndex) => {
+    const exactMatches = matches.filter((match) => match.kind === 'exact');
+    return (exactMatches.length > 0 ? exactMatches : matches).map(({ kind, locality }) => ({
+      locality,
+      score: (kind === 'exact' ? WEIGHTS.namedLocality : 0) + mentionIndex * WEIGHTS.laterMention,
+    }));
+  });
+}
+
+function listRequests(parse) {
+  const { street, mentions, embeddedMentions, unknownPhrases } = parse;
+  // A namesake street elsewhere would be a wrong pin for a locality that the data lacks.
+  const isLocalityUnknown = unknownPhrases.some(
+    ({ role }) => role === 'village' || (role === 'municipality' && mentions.length === 0),
+  );
+  if (!street || isLocalityUnknown || street.tokens.length > MAX_STREET_WORD_COUNT) return [];
+  const wholeRequest = {
+    parse,
+    tokens: street.tokens,
+    localityMatches: mentions.length > 0 ? listLocalityMatches(mentions) : null,
+  };
+  const partialRequests = embeddedMentions
+    .filter((span) => !span.remainingTokens.every(isMinorWord))
+    .map((span) => ({
+      parse,
+      tokens: span.remainingTokens,
+      localityMatches: listLocalityMatches([span]),
+    }));
+  return [wholeRequest, ...partialRequests];
+}
+
+function scoreNamedLocality(street, localityMatches, position) {
+  const ownMatch = localityMatches.find(({ locality }) => locality.id === street.locality.id);
+  const { locality, score } = ownMatch ?? localityMatches[0];
+  const point = ownMatch ? locality : street;
+  const adjacencyScore = ownMatch ? 0 : WEIGHTS.adjacentLocality;
+  return (
+    score + adjacencyScore + scoreStreetLocation({ point, locality: street.locality }, position)
+  );
+}
+
+/** Returns null where the rest of the address rules the street out. */
+function scoreLocation(street, { parse, localityMatches }, position) {
+  if (localityMatches) return scoreNamedLocality(street, localityMatches, position);
+  const { locality } = street;
+  if (parse.county && parse.county !== locality.county) return null;
+  if (parse.unknownPhrases.length > 0 && !isNearLocality(locality, position, NEARBY_KM))
+    return null;
+  return scoreStreetLocation({ point: street, locality }, position);
+}
+
+/** Returns the streets that match resolved `parses`, as `{ street, parse, nameScore, score }`. */
+export async function findStreetResults(context, parses, { position, isFuzzy }) {
+  const requests = parses.flatMap(listRequests).slice(0, MAX_REQUEST_COUNT);
+  if (requests.length === 0) return [];
+  const corrections = isFuzzy
+    ? await findCorrections(
+        context,
+        requests.flatMap((request) => request.tokens),
+      )
+    : new Map();
+  const streets = await findStreetCandidates(context, requests, { position, isFuzzy, corrections });
+  return streets.flatMap((street) => {
+    const request = requests[street.requestIndex];
+    const typed = { streetType: request.parse.street.streetType, tokens: request.tokens };
+    const nameScore = scoreStreetName(typed, parseStreetName(street.name), corrections);
+    const locationScore = scoreLocation(street, request, position);
+    if (nameScore === null || locationScore === null) return [];
+    return {
+      street,
+      parse: request.parse,
+      nameScore,
+      score: nameScore + locationScore,
+      isInNamedLocality: request.localityMatches !== null,
+    };
+  });
+}
