@@ -1,0 +1,66 @@
+import Leaflet from 'leaflet';
+
+const GRATICULE_STEPS = [
+  2, 1, 0.5, 0.2, 0.1, 0.05, 0.02, 0.01, 0.005, 0.002, 0.001, 0.0005, 0.0002,
+];
+const MAX_GRATICULE_CELL_PIXELS = 130;
+
+/** The data has no outlines, so a locality is a disc whose area grows with its population. */
+function estimateRadiusMeters({ population }) {
+  return Math.max(350, 26 * population ** 0.4);
+}
+
+export function createLocalityAreas({ colors, renderer }, localities) {
+  const createDiscs = (style) =>
+    localities.map((locality) =>
+      Leaflet.circle(locality, {
+        radius: estimateRadiusMeters(locality),
+        interactive: false,
+        renderer,
+        ...style,
+      }),
+    );
+  // The fills cover the inner outlines, so overlapping discs merge into one shape.
+  return [
+    ...createDiscs({ color: colors.buildingEdge, weight: 2, fill: false }),
+    ...createDiscs({ fillColor: colors.builtUp, fillOpacity: 1, stroke: false }),
+  ];
+}
+
+export function createStreetLines({ map, colors, renderer }, streets) {
+  const minorWidth = Math.min(1.6 ** (map.getZoom() - 12.5), 16);
+  const majorWidth = minorWidth * 1.4 + 1;
+  const listPaths = (isMajor) =>
+    streets.filter((street) => street.major === isMajor).flatMap((street) => street.paths);
+  const createLine = (isMajor, color, weight) =>
+    Leaflet.polyline(listPaths(isMajor), { color, weight, interactive: false, renderer });
+  return [
+    createLine(false, colors.streetEdge, minorWidth + 1.5),
+    createLine(false, colors.street, minorWidth),
+    createLine(true, colors.majorStreetEdge, majorWidth + 1.5),
+    createLine(true, colors.majorStreet, majorWidth),
+  ];
+}
+
+function listMultiples(step, min, max) {
+  const firstIndex = Math.floor(min / step);
+  const length = Math.ceil(max / step) - firstIndex + 1;
+  return Array.from({ length }, (_value, index) => (firstIndex + index) * step);
+}
+
+/** Parallels and meridians. They are dotted, so that nobody takes them for streets. */
+export function createGraticule({ map, bounds, colors, renderer }) {
+  const pixelsPerDegree = map.getPixelWorldBounds().getSize().x / 360;
+  const step =
+    GRATICULE_STEPS.find((degrees) => degrees * pixelsPerDegree <= MAX_GRATICULE_CELL_PIXELS) ??
+    GRATICULE_STEPS.at(-1);
+  const area = bounds.pad(0.5);
+  const latitudes = listMultiples(step, area.getSouth(), area.getNorth());
+  const longitudes = listMultiples(step, area.getWest(), area.getEast());
+  const lines = [
+    ...latitudes.map((lat) => longitudes.map((lng) => [lat, lng])),
+    ...longitudes.map((lng) => latitudes.map((lat) => [lat, lng])),
+  ];
+  const style = { color: colors.label, opacity: 0.35, weight: 1, dashArray: '1 5' };
+  return [Leaflet.polyline(lines, { ...style, interactive: false, renderer })];
+}
