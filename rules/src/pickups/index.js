@@ -1,1 +1,3 @@
 export * from './doorDetails.js';
+export * from './messages.js';
+export * from './trust.js';

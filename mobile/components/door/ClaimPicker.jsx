@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { listClaims } from './counterparty';
+import { RadioList } from './RadioList';
+
+const MAX_LISTED_CLAIMS = 5;
+
+/** The latest claim of a recycler's order. A collector has only one person to name. */
+export function getDefaultClaimNumber(order) {
+  return order.role === 'recycler' ? listClaims(order)[0].claimNumber : undefined;
+}
+
+/** Lets a recycler say which collector they mean, if the order has had several. */
+export function ClaimPicker({ order, value, onChange }) {
+  const { t } = useTranslation();
+  const claims = order.role === 'recycler' ? listClaims(order) : [];
+  if (claims.length < 2) return null;
+
+  const options = claims.slice(0, MAX_LISTED_CLAIMS).map(({ claimNumber, claimedAt }, index) => {
+    const currentName = index === 0 && order.counterparty?.displayName;
+    return {
+      value: claimNumber,
+      label: currentName || t('door:safety.earlierCollector', { claimedAt }),
+    };
+  });
+  return (
+    <RadioList
+      label={t('door:safety.whichCollector')}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
