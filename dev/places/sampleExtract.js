@@ -1,12 +1,6 @@
 /** A small extract for tests. The names are real, but the geometry is made up. */
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
-import { importExtract } from '@naveta/server/src/features/places/import/importExtract.js';
-
 import { createAddressTags, ExtractBuilder } from './ExtractBuilder.js';
-import { writeExtract } from './writeExtract.js';
+import { importBlocks } from './importBlocks.js';
 
 /** All in București. `houses` maps each house number to its `[lat, lng]`. */
 export const SAMPLE_STREETS = [
@@ -106,18 +100,6 @@ export function buildSampleExtract() {
   return builder;
 }
 
-/** Writes the elements of an ExtractBuilder to a temporary file, and runs the real import on it. */
-export async function importBuiltExtract(context, builder) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'naveta-extract-'));
-  try {
-    const filePath = path.join(directory, 'extract.osm.pbf');
-    await writeExtract(filePath, [builder]);
-    return await importExtract(context, filePath);
-  } finally {
-    await rm(directory, { recursive: true });
-  }
-}
-
 export function importSampleExtract(context) {
-  return importBuiltExtract(context, buildSampleExtract());
+  return importBlocks(context, [buildSampleExtract()]);
 }

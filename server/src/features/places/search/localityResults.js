@@ -30,18 +30,18 @@ function scoreMatches(span, matches, { baseScore, position }) {
 }
 
 /**
- * Returns the localities of a resolved parse as `{ locality, score, isExact, isComplete }`.
- * `isComplete` means that the text names nothing but the locality.
+ * Returns the localities of a resolved parse as `{ locality, score, isExact, isConclusive }`.
+ * `isConclusive` means that the text names nothing but the locality.
  */
 export function listLocalityResults(parse, position) {
   const { street, mentions, embeddedMentions, unknownPhrases } = parse;
   const results = mentions.flatMap((span) => {
     const coversPhrase = span.isWhole || span.remainingCounty !== undefined;
-    const isComplete = coversPhrase && !street && unknownPhrases.length === 0;
-    const baseScore = isComplete ? 0 : WEIGHTS.localityAsFallback;
+    const isConclusive = coversPhrase && !street && unknownPhrases.length === 0;
+    const baseScore = isConclusive ? 0 : WEIGHTS.localityAsFallback;
     return scoreMatches(span, span.matches, { baseScore, position }).map((result) => ({
       ...result,
-      isComplete,
+      isConclusive,
     }));
   });
   const embeddedResults = embeddedMentions.flatMap((span) => {

@@ -1,6 +1,5 @@
-import { isNearLocality } from '../localities/extent.js';
 import { listLocalityResults } from './localityResults.js';
-import { NEARBY_KM, resolveMentions } from './mentions.js';
+import { resolveMentions } from './mentions.js';
 import { sortByScore } from './ranking.js';
 import { findSpans } from './spans.js';
 import { findStreetResults } from './streetResults.js';
@@ -25,11 +24,8 @@ async function matchParses(context, parses, options) {
   };
 }
 
-/** An exact name far away may still be a typo for a street nearby. */
-function isConclusive({ streetResults, localityResults }, position) {
-  const isExpected = ({ street, isInNamedLocality }) =>
-    isInNamedLocality || position === null || isNearLocality(street.locality, position, NEARBY_KM);
-  return localityResults.some((result) => result.isComplete) || streetResults.some(isExpected);
+function hasConclusiveResult(results) {
+  return results.some((result) => result.isConclusive);
 }
 
 /**
@@ -38,7 +34,7 @@ function isConclusive({ streetResults, localityResults }, position) {
  */
 export async function matchAddress(context, parses, position) {
   const results = await matchParses(context, parses, { position, isFuzzy: false });
-  if (isConclusive(results, position)) return results;
+  if (hasConclusiveResult([...results.streetResults, ...results.localityResults])) return results;
   return matchParses(context, parses, { position, isFuzzy: true });
 }
 
@@ -47,5 +43,5 @@ export async function matchLocalities(context, parses, position) {
   const findResults = async (isFuzzy) =>
     rankLocalities(await resolveParses(context, parses, { position, isFuzzy }), position);
   const results = await findResults(false);
-  return results.some((result) => result.isComplete) ? results : findResults(true);
+  return hasConclusiveResult(results) ? results : findResults(true);
 }

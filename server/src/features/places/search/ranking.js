@@ -21,6 +21,7 @@ export const WEIGHTS = {
   adjacentLocality: -2,
   knownHouse: 1,
   unknownHouse: -0.2,
+  nameNumberAsHouseNumber: -4,
   // Localities as results.
   wholeLocalityName: 2.5,
   completionOfWholeName: -10,

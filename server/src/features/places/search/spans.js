@@ -40,7 +40,7 @@ function isCompletable({ tokens, key, isWhole, phrase }) {
 }
 
 function isCorrectable({ key, isWhole, phrase, tokens }) {
-  if (phrase.role === 'remark') return false;
+  if (phrase.role === 'remark' || tokens.length > MAX_PARTIAL_SPAN_LENGTH) return false;
   if (isWhole) return phrase.role !== 'plain' || phrase.houseNumber === null;
   return tokens.length === 1 && key.length >= MIN_CORRECTED_PARTIAL_KEY_LENGTH;
 }
@@ -53,8 +53,12 @@ function createEditsByKey(spans) {
   const wholeFirst = spans
     .filter(isCorrectable)
     .sort((first, second) => second.isWhole - first.isWhole);
-  const keys = listUniqueKeys(wholeFirst).slice(0, MAX_CORRECTED_KEY_COUNT);
-  return new Map(keys.map((key) => [key, listSingleEdits(key)]));
+  const tokensByKey = new Map(wholeFirst.map(({ key, tokens }) => [key, tokens]));
+  return new Map(
+    [...tokensByKey]
+      .slice(0, MAX_CORRECTED_KEY_COUNT)
+      .map(([key, tokens]) => [key, listSingleEdits(tokens)]),
+  );
 }
 
 function selectMatches(span, rows, edits = []) {

@@ -28,10 +28,10 @@ const FIND_KEYS_SQL = 'SELECT key FROM places.street_keys WHERE key = ANY($keys)
 
 /** Returns a map from the key of each of `tokens` to the known keys that are one typo away. */
 export async function findCorrections(context, tokens) {
-  const keys = new Set(tokens.filter((token) => !isMinorWord(token)).map((token) => token.key));
-  const editsByKey = [...keys]
+  const majorTokens = new Set(tokens.filter((token) => !isMinorWord(token)));
+  const editsByKey = [...majorTokens]
     .slice(0, MAX_CORRECTED_WORD_COUNT)
-    .map((key) => [key, listSingleEdits(key)]);
+    .map((token) => [token.key, listSingleEdits([token])]);
   const rows = await selectRows(context, FIND_KEYS_SQL, {
     keys: editsByKey.flatMap(([, edits]) => edits),
   });

@@ -62,29 +62,35 @@ function scoreLocation(street, { parse, localityMatches }, position) {
   return scoreStreetLocation({ point: street, locality }, position);
 }
 
-/** Returns the streets that match resolved `parses`, as `{ street, parse, nameScore, score }`. */
+/** In "Divizia 9 Cavalerie 27", 9 is part of the name and not the house number. */
+function scoreHouseNumber({ houseNumber }, typed, named) {
+  const hasNumber = ({ tokens }) => tokens.some((token) => token.key === houseNumber?.key);
+  return hasNumber(named) && !hasNumber(typed) ? WEIGHTS.nameNumberAsHouseNumber : 0;
+}
+
+/** An exact name elsewhere, or one that leaves words unexplained, may still be a typo for another. */
+function isConclusive({ locality }, { parse, localityMatches }, position) {
+  if (parse.unknownPhrases.length > 0) return false;
+  if (localityMatches) return localityMatches.some((match) => match.locality.id === locality.id);
+  return position === null || isNearLocality(locality, position, NEARBY_KM);
+}
+
+/** Returns the streets that match resolved `parses`, as `{ street, parse, score, isConclusive }`. */
 export async function findStreetResults(context, parses, { position, isFuzzy }) {
   const requests = parses.flatMap(listRequests).slice(0, MAX_REQUEST_COUNT);
   if (requests.length === 0) return [];
-  const corrections = isFuzzy
-    ? await findCorrections(
-        context,
-        requests.flatMap((request) => request.tokens),
-      )
-    : new Map();
+  const typedTokens = requests.flatMap((request) => request.tokens);
+  const corrections = isFuzzy ? await findCorrections(context, typedTokens) : new Map();
   const streets = await findStreetCandidates(context, requests, { position, isFuzzy, corrections });
   return streets.flatMap((street) => {
     const request = requests[street.requestIndex];
-    const typed = { streetType: request.parse.street.streetType, tokens: request.tokens };
-    const nameScore = scoreStreetName(typed, parseStreetName(street.name), corrections);
+    const { parse, tokens } = request;
+    const typed = { streetType: parse.street.streetType, tokens };
+    const named = parseStreetName(street.name);
+    const nameScore = scoreStreetName(typed, named, corrections);
     const locationScore = scoreLocation(street, request, position);
     if (nameScore === null || locationScore === null) return [];
-    return {
-      street,
-      parse: request.parse,
-      nameScore,
-      score: nameScore + locationScore,
-      isInNamedLocality: request.localityMatches !== null,
-    };
+    const score = nameScore + locationScore + scoreHouseNumber(parse, typed, named);
+    return { street, parse, score, isConclusive: isConclusive(street, request, position) };
   });
 }

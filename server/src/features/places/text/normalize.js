@@ -39,7 +39,7 @@ export function foldWord(word) {
 }
 
 /** Merges spellings: "sh" and "tz" for ș and ț, doubled letters, and the article in "Viteazul". */
-function simplifySpelling(foldedWord) {
+export function simplifySpelling(foldedWord) {
   return foldedWord
     .replace(/sh/g, 's')
     .replace(/tz/g, 't')

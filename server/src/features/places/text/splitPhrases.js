@@ -149,7 +149,7 @@ class PhraseReader {
   isDayOfMonth() {
     const [day, month] = this.tokens.slice(this.index, this.index + 2);
     if (!(Number(day.text) <= 31) || month?.kind !== 'word') return false;
-    const isBeingTyped = month.isLast && !this.openPhrase?.tokens.length;
+    const isBeingTyped = month.isLast && (this.isAfterStreetType() || this.index === 0);
     return [...COMMEMORATED_YEARS.keys()].some((name) =>
       isBeingTyped ? name.startsWith(month.key) : name === month.key,
     );

@@ -1,23 +1,35 @@
+import { simplifySpelling } from './normalize.js';
+import { joinKeys } from './tokenize.js';
+
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
-const CORRECTABLE_KEY = /^[a-z]{4,24}$/;
+
+/** Most words one typo away from a shorter word are other names. */
+const CORRECTABLE_WORD = /^[a-z]{4,20}$/;
+
+function listWordEdits(word) {
+  const edits = [];
+  for (let index = 0; index <= word.length; index += 1) {
+    const head = word.slice(0, index);
+    const tail = word.slice(index);
+    edits.push(head + tail.slice(1));
+    if (tail.length > 1) edits.push(head + tail[1] + tail[0] + tail.slice(2));
+    for (const letter of ALPHABET) edits.push(head + letter + tail.slice(1), head + letter + tail);
+  }
+  return edits;
+}
 
 /**
- * Returns every key that is one deletion, transposition, substitution or insertion away from `key`.
- * A key shorter than four letters has none, since most of those would be other names.
+ * Returns the key of each name that is one deletion, transposition, substitution or insertion away
+ * from the name that `tokens` spell.
  */
-export function listSingleEdits(key) {
-  if (!CORRECTABLE_KEY.test(key)) return [];
-  const edits = new Set();
-  for (let index = 0; index <= key.length; index += 1) {
-    const head = key.slice(0, index);
-    const tail = key.slice(index);
-    edits.add(head + tail.slice(1));
-    if (tail.length > 1) edits.add(head + tail[1] + tail[0] + tail.slice(2));
-    for (const letter of ALPHABET) {
-      edits.add(head + letter + tail.slice(1));
-      edits.add(head + letter + tail);
-    }
+export function listSingleEdits(tokens) {
+  const keys = new Set();
+  for (const [index, { folded }] of tokens.entries()) {
+    if (!CORRECTABLE_WORD.test(folded)) continue;
+    const head = joinKeys(tokens.slice(0, index));
+    const tail = joinKeys(tokens.slice(index + 1));
+    for (const edit of listWordEdits(folded)) keys.add(head + simplifySpelling(edit) + tail);
   }
-  edits.delete(key);
-  return [...edits];
+  keys.delete(joinKeys(tokens));
+  return [...keys];
 }
