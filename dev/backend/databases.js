@@ -25,12 +25,17 @@ export function queryMaintenanceDatabase(sql, bind) {
   );
 }
 
-/** Creates a database with a random name, and returns its `name`, `url` and `drop()`. */
-export async function createThrowawayDatabase({ migrate = true } = {}) {
+/**
+ * Creates a database with a random name, and returns its `name`, `url` and `drop()`. `template`
+ * names a migrated database to copy, which is quicker than migrating.
+ */
+export async function createThrowawayDatabase({ template, migrate = !template } = {}) {
   const name = `naveta_test_${randomBytes(8).toString('hex')}`;
   const url = buildDatabaseUrl(name);
   const drop = () => queryMaintenanceDatabase(`DROP DATABASE ${name} WITH (FORCE)`);
-  await queryMaintenanceDatabase(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+  await queryMaintenanceDatabase(
+    `CREATE DATABASE ${name} TEMPLATE ${template ?? 'template0'} ENCODING 'UTF8'`,
+  );
   try {
     if (migrate) await runWithDatabase(url, migrateDatabase);
   } catch (error) {

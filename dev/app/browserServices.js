@@ -1,0 +1,2 @@
+export { browserTokenStore as tokenStore } from './browserTokenStore';
+export { LeafletMapView as MapView } from './LeafletMapView';

@@ -1,0 +1,2 @@
+export { NativeMapView as MapView } from '@naveta/mobile/services/device/NativeMapView';
+export { secureTokenStore as tokenStore } from '@naveta/mobile/services/device/secureTokenStore';

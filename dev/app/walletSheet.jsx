@@ -1,0 +1,5 @@
+export const deviceWallet = {};
+
+export function WalletSheetHost() {
+  return null;
+}
