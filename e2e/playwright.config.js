@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test';
+
+export default defineConfig({
+  globalSetup: './support/globalSetup.js',
+  outputDir: 'output/results',
+  fullyParallel: true,
+  // Generous limits: a test must fail on a fault, never on a slow machine.
+  timeout: 180_000,
+  expect: { timeout: 25_000 },
+  reporter: 'list',
+  use: { actionTimeout: 25_000, screenshot: 'only-on-failure' },
+  projects: [
+    { name: 'tests', testDir: 'tests' },
+    { name: 'screenshots', testDir: 'screenshots' },
+  ],
+});

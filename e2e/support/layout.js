@@ -1,0 +1,77 @@
+import { waitForStableScreen } from './screenStates.js';
+
+/**
+ * Enlarges the text on screen as a phone's text size setting does, within each element's
+ * `allowFontScaling` and `maxFontSizeMultiplier`. react-native-web drops those props, so they are
+ * read from React's tree. `useWindowDimensions().fontScale` stays 1.
+ */
+export async function scaleText(page, fontScale) {
+  await page.evaluate((scale) => {
+    function findInheritedProp(element, propName) {
+      const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+      let fiber = element[fiberKey];
+      while (fiber && fiber.memoizedProps?.[propName] === undefined) fiber = fiber.return;
+      return fiber?.memoizedProps[propName];
+    }
+
+    const changes = [...document.querySelectorAll('body [dir], input, textarea')]
+      .filter((element) => findInheritedProp(element, 'allowFontScaling') !== false)
+      .map((element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        const factor = Math.min(
+          scale,
+          findInheritedProp(element, 'maxFontSizeMultiplier') || scale,
+        );
+        return { element, fontSize, lineHeight, factor };
+      });
+    for (const { element, fontSize, lineHeight, factor } of changes) {
+      element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
+      if (lineHeight !== 'normal')
+        element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
+    }
+  }, fontScale);
+  await waitForStableScreen(page);
+}
+
+/**
+ * Returns each text that crosses a side of the screen or of a box that clips it. Text in a
+ * horizontal scroll view, on the map, or cut with an ellipsis by `numberOfLines` is left out.
+ */
+export function findOverflowingText(page) {
+  return page.evaluate(() => {
+    const TOLERANCE_PX = 1;
+
+    function isOverflowing(textNode) {
+      const range = document.createRange();
+      range.selectNodeContents(textNode);
+      const textBox = range.getBoundingClientRect();
+      for (let element = textNode.parentElement; element; element = element.parentElement) {
+        const { overflowX, textOverflow } = getComputedStyle(element);
+        if (['auto', 'scroll'].includes(overflowX) || textOverflow === 'ellipsis') return false;
+        const box = element.getBoundingClientRect();
+        const overflowPx = Math.max(box.left - textBox.left, textBox.right - box.right);
+        if (overflowX !== 'visible' && overflowPx > TOLERANCE_PX) return true;
+      }
+      return false;
+    }
+
+    return [...document.querySelectorAll('body *')]
+      .filter((element) =>
+        element.checkVisibility({ opacityProperty: true, visibilityProperty: true }),
+      )
+      .filter((element) => !element.closest('.leaflet-container'))
+      .flatMap((element) => [...element.childNodes])
+      .filter((node) => node.nodeType === Node.TEXT_NODE && node.data.trim() && isOverflowing(node))
+      .map((node) => node.data);
+  });
+}
+
+/** Returns how much taller the viewport must be for no scroll view to hide any content. */
+export function measureScrollOverflow(page) {
+  return page.evaluate(() => {
+    const overflows = [...document.querySelectorAll('div:not([aria-hidden="true"] *)')]
+      .filter((element) => ['auto', 'scroll'].includes(getComputedStyle(element).overflowY))
+      .map((element) => element.scrollHeight - element.clientHeight);
+    return Math.max(0, ...overflows);
+  });
+}
