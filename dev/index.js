@@ -10,7 +10,7 @@ import { createLocalNotifier } from './app/localNotifier';
 import { WalletSheetHost, deviceWallet } from './app/walletSheet';
 
 // Loaded on demand: react-native-maps fails at import in a browser, and Leaflet on a phone.
-const { MapView, tokenStore } =
+const deviceServices =
   Platform.OS === 'web' ? require('./app/browserServices') : require('./app/phoneServices');
 
 // `npm run dev` sets the variable. Browser tests set the global, since each has its own backend.
@@ -21,9 +21,8 @@ const notifier = createLocalNotifier(apiClient);
 function DevelopmentApp() {
   return (
     <NavetaApp
+      {...deviceServices}
       apiClient={apiClient}
-      tokenStore={tokenStore}
-      MapView={MapView}
       deviceWallet={deviceWallet}
       notifier={notifier}
     >

@@ -2,6 +2,7 @@ import cors from 'cors';
 import express from 'express';
 
 import { createBasemapRouter } from './basemap.js';
+import { relayAppRedirect } from './identityProvider/relayRedirect.js';
 import { createInboxRouter } from './inbox.js';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
@@ -14,6 +15,7 @@ export function createDevelopmentApp(app, { context, mailbox }) {
       .use(createInboxRouter(mailbox))
       .use(cors({ origin: LOOPBACK_ORIGIN, exposedHeaders: ['ETag', 'Retry-After'], maxAge: 600 }))
       .use(createBasemapRouter(context))
+      .use('/auth/providers', relayAppRedirect)
       .use(app)
   );
 }
