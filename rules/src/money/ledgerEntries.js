@@ -29,6 +29,10 @@ function createHoldEntry(userId, type, amountBani) {
   return { userId, type, amountBani, account: 'reserved', status: 'done' };
 }
 
+function hasAmount(entry) {
+  return entry.amountBani !== 0;
+}
+
 export function buildClaimEntries({ collectorId, declaredCount }) {
   return [createHoldEntry(collectorId, 'reserve', -calculateCost(declaredCount))];
 }
@@ -45,14 +49,22 @@ export function buildSettlementEntries({ collectorId, recyclerId, declaredCount,
     createBalanceEntry(collectorId, 'payout_recycler', -settlement.rewardBani),
     createBalanceEntry(collectorId, 'platform_fee', -settlement.platformFeeBani),
     createBalanceEntry(recyclerId, 'payout_recycler', settlement.rewardBani),
-  ].filter((entry) => entry.amountBani !== 0);
+  ].filter(hasAmount);
 }
 
 export function buildDepositEntries({ userId, amountBani }) {
   return [
     createBalanceEntry(userId, 'deposit', amountBani),
     createBalanceEntry(userId, 'deposit_fee', -calculateDeposit(amountBani).feeBani),
-  ];
+  ].filter(hasAmount);
+}
+
+/** The arguments come from `calculateReversal`. */
+export function buildDepositReversalEntries({ userId, reversedBani, returnedFeeBani }) {
+  return [
+    createBalanceEntry(userId, 'deposit', -reversedBani),
+    createBalanceEntry(userId, 'deposit_fee', returnedFeeBani),
+  ].filter(hasAmount);
 }
 
 export function buildWithdrawalEntries({ userId, amountBani }) {

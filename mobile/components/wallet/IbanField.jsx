@@ -1,0 +1,52 @@
+import { formatIban, parseIban } from '@naveta/rules';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCreateValidator, useErrorMessage } from '../../hooks/useErrorMessage';
+import { Input } from '../ui';
+
+/** Errors that further typing cannot mend. They show at once, and the rest when the form asks. */
+const IMMEDIATE_ERROR_CODES = ['iban_not_romanian', 'iban_checksum'];
+
+/** The form's value is the text as shown: submit `parseIban(text).value`. */
+export function IbanField({ control, name = 'iban', optional = false, hint, ...inputProps }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const validateIban = useCreateValidator()(parseIban);
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { validate: (text) => (optional && text.trim() === '') || validateIban(text) },
+  });
+  const { value: iban, error } = parseIban(field.value);
+  const isImmediateError = IMMEDIATE_ERROR_CODES.includes(error?.code);
+
+  // Regrouping moves the cursor to the end, so an edit in the middle is regrouped only on blur.
+  function handleChangeText(text) {
+    const isEditAtEnd = text.startsWith(field.value) || field.value.startsWith(text);
+    const isValid = !parseIban(text).error;
+    field.onChange(isEditAtEnd || isValid ? formatIban(text) : text);
+  }
+
+  function handleBlur() {
+    field.onChange(formatIban(field.value));
+    field.onBlur();
+  }
+
+  return (
+    <Input
+      ref={field.ref}
+      label={t('wallet:iban.label')}
+      placeholder="RO00 BANK 0000 0000 0000 0000"
+      hint={hint ?? (iban ? t('wallet:iban.valid') : t('wallet:iban.hint'))}
+      error={isImmediateError ? getErrorMessage(error) : error && fieldState.error?.message}
+      value={field.value}
+      onChangeText={handleChangeText}
+      onBlur={handleBlur}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      spellCheck={false}
+      {...inputProps}
+    />
+  );
+}
