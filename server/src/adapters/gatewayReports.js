@@ -48,7 +48,9 @@ const paymentSchema = z.object({
   amount_received: z.number().nullish(),
   currency: z.string().nullish(),
   next_action: z.object({ redirect_to_url: z.string().nullish() }).nullish(),
-  disputes: z.array(z.object({ dispute_status: statusSchema, amount: z.coerce.number() })).nullish(),
+  disputes: z
+    .array(z.object({ dispute_status: statusSchema, amount: z.coerce.number() }))
+    .nullish(),
 });
 
 function readError(httpStatus, errorCode) {
@@ -93,6 +95,7 @@ export function readGatewayResponse(httpStatus, body, deposit) {
   if (errorBody) return readError(httpStatus, errorBody.error.code);
 
   const { data: payment } = paymentSchema.safeParse(body);
-  if (httpStatus === 200 && payment?.payment_id === deposit.id) return readPayment(payment, deposit);
+  if (httpStatus === 200 && payment?.payment_id === deposit.id)
+    return readPayment(payment, deposit);
   return { state: 'unknown', errorCode: `unreadable HTTP ${httpStatus}` };
 }

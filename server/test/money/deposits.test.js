@@ -98,7 +98,7 @@ describe('POST /wallet/deposit', () => {
     assert.ok(!(dump + server.logLines.join()).includes(token));
   });
 
-  it("hides a deposit from other users", async () => {
+  it('hides a deposit from other users', async () => {
     const { deposit } = await createDeposit(server);
     const stranger = await server.createUser();
     assertError(await stranger.get(`/wallet/deposits/${deposit.id}`), 404, 'not_found');

@@ -7,7 +7,7 @@ FROM (
   UNION ALL
   SELECT order_id, messages.created_at, NULL, 'message',
     CASE sender_id WHEN orders.recycler_id THEN 'recycler' ELSE 'collector' END,
-    sender_id, NULL, messages.text
+    sender_id, NULL, coalesce(messages.text, messages.phrase)
   FROM messages JOIN orders ON orders.id = messages.order_id
 ) AS entries
 ORDER BY order_id, created_at, event_id;

@@ -39,7 +39,8 @@ export const depositRoutes = [
   {
     method: 'post',
     path: '/wallet/deposit',
-    summary: "Charges a device wallet's token, and credits the net amount once the gateway confirms",
+    summary:
+      "Charges a device wallet's token, and credits the net amount once the gateway confirms",
     rateLimit: DEPOSIT_LIMIT,
     body: z.object({
       amountBani: applyParser(z.int(), (amountBani) => checkAmountRange(amountBani, DEPOSIT_RANGE)),
