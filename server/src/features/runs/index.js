@@ -1,1 +1,3 @@
-export const runsFeature = {};
+import { runRoutes } from './routes.js';
+
+export const runsFeature = { routes: runRoutes };
