@@ -1,3 +1,4 @@
+export * from './account.js';
 export * from './errors/catalog.js';
 export * from './errors/RuleError.js';
 export * from './geo.js';
@@ -14,3 +15,4 @@ export * from './orders/preconditions.js';
 export * from './orders/transitions.js';
 export * from './orders/views.js';
 export * from './pickups/index.js';
+export * from './progress.js';

@@ -44,8 +44,15 @@ const STATUS_CHANGES = {
   cancelled: (order, { now }) => ({ endedAt: now }),
 };
 
+/** A stranger who claims becomes the collector. */
+function getActorRole(action) {
+  const { actor } = TRANSITIONS[action];
+  return actor === 'stranger' ? 'collector' : actor;
+}
+
 /**
- * Computes every effect of `action` on a stored order, and applies none.
+ * Computes every effect of `action` on a stored order, and applies none. `actorRole` is given when
+ * the operator acts in a party's place.
  *
  * @returns `changes` to the order, the timeline `event`, the `ledgerEvent` or null, and the
  *   `recipients` to notify as `{ userId, role }`.
@@ -53,7 +60,7 @@ const STATUS_CHANGES = {
 export function planTransition(
   order,
   action,
-  { now, actorId = null, count = null, reason = null },
+  { now, actorId = null, actorRole = getActorRole(action), count = null, reason = null },
 ) {
   const { from, to, actor, event, ledger, notify } = TRANSITIONS[action];
   if (order.status !== from) {
@@ -71,7 +78,6 @@ export function planTransition(
   // A release clears the collector, who is still the party whose hold is freed.
   const collectorId = order.collectorId ?? changes.collectorId;
   const partyIds = { recycler: order.recyclerId, collector: collectorId };
-  const actorRole = actor === 'stranger' ? 'collector' : actor;
 
   return {
     changes,

@@ -11,8 +11,8 @@ import { createHttpClient } from './httpClient.js';
  * Starts the backend on a throwaway database. The worker is off: call `runJobs()`. `options` go to
  * `startBackend`. Pass `testContext` to stop it after one test, and not after the whole file.
  */
-export async function startTestServer({ testContext, ...options } = {}) {
-  const database = await createThrowawayDatabase();
+export async function startTestServer({ testContext, template, ...options } = {}) {
+  const database = await createThrowawayDatabase({ template });
   const backend = await startBackend({ databaseUrl: database.url, runWorker: false, ...options });
   async function stopServer() {
     await backend.stop();

@@ -29,7 +29,7 @@ function buildNotice(order, eventKind, role) {
  * Makes one move of the transition table on a locked order: its new state, its event, its money
  * and its notifications. Users, deadlines and operator decisions all go through here.
  *
- * `details` holds the optional `actorId`, `count` and `reason` of the event.
+ * `details` holds the optional `actorId`, `actorRole`, `count` and `reason` of the event.
  */
 export async function applyTransition(context, order, action, details = {}) {
   const { models, clock } = context;
@@ -53,5 +53,10 @@ export async function applyTransition(context, order, action, details = {}) {
   await incrementRevisions(context, [recyclerId, collectorId]);
   for (const { role } of recipients) {
     await notifyUser(context, parties[role], buildNotice(order, event.kind, role));
+  }
+
+  // The order of a suspended recycler does not return to the map.
+  if (order.status === 'open' && parties.recycler.suspendedAt) {
+    await applyTransition(context, order, 'cancel', { actorRole: 'operator' });
   }
 }
