@@ -1,3 +1,4 @@
+import { exportProfile } from './dataExport.js';
 import { accountRoutes } from './routes.js';
 
-export const accountFeature = { routes: accountRoutes };
+export const accountFeature = { routes: accountRoutes, exportUserData: exportProfile };

@@ -1,0 +1,28 @@
+import { lockCaller, lockUsers } from '../../users/locks.js';
+import { incrementRevisions } from '../../users/revision.js';
+import { notifyUser } from '../notifications/notifyUser.js';
+import { assertCanLeaveRole, listCounterpartyIds } from '../orders/userData.js';
+
+const VISIBLE_IBAN_LENGTH = 4;
+
+/** Sends the security mail if `iban` differs from that of `user`, who is locked. Null removes it. */
+export async function notifyIbanChange(context, user, iban) {
+  if (iban === user.iban) return;
+  const params = iban ? { ibanEnding: iban.slice(-VISIBLE_IBAN_LENGTH) } : { variant: 'removed' };
+  await notifyUser(context, user, { kind: 'iban_changed', params, mail: 'always' });
+}
+
+/** `changes` is the validated body of PATCH /me. */
+export async function updateProfile(context, userId, changes) {
+  const { displayName, activeRole, iban } = changes;
+  const listAffectedUserIds = async () =>
+    displayName ? [userId, ...(await listCounterpartyIds(context, userId))] : [userId];
+
+  await lockUsers(context, await listAffectedUserIds());
+  const user = await lockCaller(context, userId);
+  if (activeRole && activeRole !== user.activeRole) await assertCanLeaveRole(context, user);
+  if (iban !== undefined) await notifyIbanChange(context, user, iban);
+  await user.update(changes);
+  // Listed again, since a claim can have committed while this transaction waited for its locks.
+  await incrementRevisions(context, await listAffectedUserIds());
+}
