@@ -1,11 +1,13 @@
 import { randomBytes } from 'node:crypto';
 
 import { parseDatabaseUrl, readEnvironment } from '@naveta/server/src/config/settings.js';
+import { StartupError } from '@naveta/server/src/config/StartupError.js';
 import { migrateDatabase } from '@naveta/server/src/db/migrate.js';
 import { selectRows } from '@naveta/server/src/db/query.js';
 import { runWithDatabase } from '@naveta/server/src/openDatabase.js';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/naveta_dev';
+const INSUFFICIENT_PRIVILEGE_SQLSTATE = '42501';
 
 export function getDevelopmentDatabaseUrl() {
   return parseDatabaseUrl({ DATABASE_URL: readEnvironment().DATABASE_URL || DEFAULT_DATABASE_URL });
@@ -19,10 +21,15 @@ function buildDatabaseUrl(databaseName) {
 }
 
 /** Runs `sql` in the server's `postgres` database, and not in the one that DATABASE_URL names. */
-export function queryMaintenanceDatabase(sql, bind) {
-  return runWithDatabase(buildDatabaseUrl('postgres'), (database) =>
-    selectRows(database, sql, bind),
-  );
+export async function queryMaintenanceDatabase(sql, bind) {
+  try {
+    return await runWithDatabase(buildDatabaseUrl('postgres'), (database) =>
+      selectRows(database, sql, bind),
+    );
+  } catch (error) {
+    if (error.parent?.code !== INSUFFICIENT_PRIVILEGE_SQLSTATE) throw error;
+    throw new StartupError(`The login in DATABASE_URL lacks a privilege: ${error.message}.`);
+  }
 }
 
 /**
