@@ -41,6 +41,7 @@ export default [
     },
     rules: {
       eqeqeq: 'error',
+      'import/export': 'error',
       'import/named': 'error',
       'import/no-duplicates': 'error',
       'no-console': 'error',
