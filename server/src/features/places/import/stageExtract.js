@@ -5,7 +5,6 @@ import { executeStatement } from '../../../db/query.js';
 import { CLASSIFIERS } from './classifyElement.js';
 import { readExtract } from './readExtract.js';
 
-const BATCH_SIZE = 8000;
 const COORDINATE_SCALE = 1e7;
 
 const INSERT_NODES_SQL = `
@@ -20,32 +19,30 @@ function formatIntegerArray(items, getInteger) {
 }
 
 async function insertNodes(database, elements) {
-  const nodes = elements.filter(
-    ({ type, lat, lon }) => type === 'node' && isInRomania({ lat, lng: lon }),
-  );
+  const nodes = elements.filter((element) => element.type === 'node' && isInRomania(element));
   if (nodes.length === 0) return;
   await executeStatement(database, INSERT_NODES_SQL, {
     ids: formatIntegerArray(nodes, (node) => node.id),
     lats: formatIntegerArray(nodes, (node) => Math.round(node.lat * COORDINATE_SCALE)),
-    lngs: formatIntegerArray(nodes, (node) => Math.round(node.lon * COORDINATE_SCALE)),
+    lngs: formatIntegerArray(nodes, (node) => Math.round(node.lng * COORDINATE_SCALE)),
   });
 }
 
 async function insertWays(database, elements) {
-  const ways = elements.filter(({ type, refs }) => type === 'way' && refs.length > 0);
+  const ways = elements.filter(({ type, nodeIds }) => type === 'way' && nodeIds.length > 0);
   if (ways.length === 0) return;
   await executeStatement(database, INSERT_WAYS_SQL, {
     ids: formatIntegerArray(ways, (way) => way.id),
-    firstNodeIds: formatIntegerArray(ways, ({ refs }) => refs[0]),
-    middleNodeIds: formatIntegerArray(ways, ({ refs }) => refs[Math.floor(refs.length / 2)]),
+    firstNodeIds: formatIntegerArray(ways, ({ nodeIds }) => nodeIds[0]),
+    middleNodeIds: formatIntegerArray(
+      ways,
+      ({ nodeIds }) => nodeIds[Math.floor(nodeIds.length / 2)],
+    ),
   });
 }
 
-function describeGeometry({ type, id, refs, members }) {
-  if (type === 'node') return { node_ids: [id] };
-  if (type === 'way') return { node_ids: refs };
-  const outerWays = members.filter((member) => member.type === 'way' && member.role !== 'inner');
-  return { way_ids: outerWays.map((member) => member.ref) };
+function describeGeometry({ type, id, nodeIds, outerWayIds }) {
+  return { node_ids: type === 'node' ? [id] : nodeIds, way_ids: outerWayIds };
 }
 
 async function insertRows(database, tableName, rows) {
@@ -72,17 +69,14 @@ async function insertFeatures(database, elements, firstFeatureId) {
   await insertRows(database, 'staged_geometries', [...geometryRows.values()]);
 }
 
-/** Fills the tables of sql/stage.sql, and calls `onBlockStaged(fractionRead)` after each block. */
-export async function stageExtract(database, filePath, onBlockStaged) {
+/** Fills the tables of sql/stage.sql, and calls `onProgress(fractionRead)` after each batch. */
+export async function stageExtract(database, filePath, onProgress) {
   let elementCount = 0;
   for await (const { elements, fractionRead } of readExtract(filePath)) {
-    for (let start = 0; start < elements.length; start += BATCH_SIZE) {
-      const batch = elements.slice(start, start + BATCH_SIZE);
-      await insertNodes(database, batch);
-      await insertWays(database, batch);
-      await insertFeatures(database, batch, elementCount);
-      elementCount += batch.length;
-    }
-    onBlockStaged(fractionRead);
+    await insertNodes(database, elements);
+    await insertWays(database, elements);
+    await insertFeatures(database, elements, elementCount);
+    elementCount += elements.length;
+    onProgress(fractionRead);
   }
 }

@@ -10,12 +10,18 @@ export const LOCALITY_SQL = `
     'lat', locality.lat, 'lng', locality.lng
   ) AS locality`;
 
+/**
+ * Matches any of the space-separated `$keys`. The subquery hides them from the planner, which would
+ * otherwise estimate each of the hundreds of spellings that a typo search tries.
+ */
+export const ANY_KEY_SQL = "ANY((SELECT string_to_array($keys, ' '))::text[])";
+
 // The order of completions approximates search/ranking.js, which then ranks them exactly.
 const FIND_BY_NAME_SQL = `
   SELECT key, false AS "isCompletion", ${LOCALITY_SQL}
   FROM places.locality_names
   JOIN places.localities AS locality ON locality.id = locality_id
-  WHERE key = ANY($keys)
+  WHERE key = ${ANY_KEY_SQL}
   UNION ALL
   SELECT prefix, true, completion.locality
   FROM unnest($prefixes::text[]) AS prefix,
@@ -38,7 +44,7 @@ const FIND_BY_NAME_SQL = `
 export async function findLocalitiesByName(context, { keys, prefixes, position }) {
   if (keys.length === 0) return [];
   const { lat = null, lng = null } = position ?? {};
-  return selectRows(context, FIND_BY_NAME_SQL, { keys, prefixes, lat, lng });
+  return selectRows(context, FIND_BY_NAME_SQL, { keys: keys.join(' '), prefixes, lat, lng });
 }
 
 /** Returns the locality that a point most likely belongs to, however far away. */

@@ -12,8 +12,9 @@ const FIND_HOUSES_SQL = `
   FROM unnest($streetIds::bigint[], $numbers::integer[], $blockNumbers::integer[])
     WITH ORDINALITY AS request (street_id, number, block_number)
   JOIN places.houses AS house ON house.street_id = request.street_id
-  WHERE abs(house.number - request.number) <= ${MAX_NUMBER_DIFFERENCE}
-    OR house.number = request.block_number`;
+  WHERE house.number = request.block_number
+    OR house.number BETWEEN request.number - ${MAX_NUMBER_DIFFERENCE}
+      AND request.number + ${MAX_NUMBER_DIFFERENCE}`;
 
 /**
  * Several map features can carry one number: a building, its entrances and its shops. Returns the

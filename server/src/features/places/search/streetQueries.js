@@ -1,5 +1,5 @@
 import { selectRows } from '../../../db/query.js';
-import { LOCALITY_SQL } from '../localities/queries.js';
+import { ANY_KEY_SQL, LOCALITY_SQL } from '../localities/queries.js';
 import { isGivenName } from '../text/givenNames.js';
 import { toPrefixKey } from '../text/normalize.js';
 import { listSingleEdits } from '../text/typos.js';
@@ -10,6 +10,8 @@ const MAX_CANDIDATE_COUNT = 24;
 const MAX_CORRECTED_WORD_COUNT = 5;
 const MIN_LONE_PREFIX_LENGTH = 3;
 
+// The order approximates the ranking: a longer name has more words that were not typed, and each
+// character costs as much as a kilometre.
 // `passesPosition` allows about 300 m around the street's bounding box.
 const FIND_STREETS_SQL = `
   SELECT request.ordinality::integer - 1 AS "requestIndex",
@@ -19,12 +21,13 @@ const FIND_STREETS_SQL = `
   LATERAL (
     SELECT id, locality_id, name, lat, lng, bounds FROM places.streets
     WHERE terms @@ request.query
-    ORDER BY places.estimate_distance_km(lat, lng, $lat, $lng), population DESC, octet_length(name)
+    ORDER BY places.estimate_distance_km(lat, lng, $lat, $lng) + octet_length(name),
+      population DESC, octet_length(name)
     LIMIT ${MAX_CANDIDATE_COUNT}
   ) AS street
   JOIN places.localities AS locality ON locality.id = street.locality_id`;
 
-const FIND_KEYS_SQL = 'SELECT key FROM places.street_keys WHERE key = ANY($keys)';
+const FIND_KEYS_SQL = `SELECT key FROM places.street_keys WHERE key = ${ANY_KEY_SQL}`;
 
 /** Returns a map from the key of each of `tokens` to the known keys that are one typo away. */
 export async function findCorrections(context, tokens) {
@@ -33,7 +36,7 @@ export async function findCorrections(context, tokens) {
     .slice(0, MAX_CORRECTED_WORD_COUNT)
     .map((token) => [token.key, listSingleEdits([token])]);
   const rows = await selectRows(context, FIND_KEYS_SQL, {
-    keys: editsByKey.flatMap(([, edits]) => edits),
+    keys: editsByKey.flatMap(([, edits]) => edits).join(' '),
   });
   const knownKeys = new Set(rows.map((row) => row.key));
   return new Map(
