@@ -6,6 +6,8 @@ import { ERRORS, RuleError } from '@naveta/rules';
 
 import { findUser } from './store.js';
 
+const FIRST_RETRYABLE_STATUS = 429;
+
 /** Returns the path parameters if `routeKey` matches the request, else null. */
 export function matchRoute(routeKey, { method, path }) {
   const pattern = new RegExp(`^${routeKey.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
@@ -40,7 +42,10 @@ export function createRouter(store, routes) {
     const key = `${request.user.id} ${idempotencyKey}`;
     const fingerprint = JSON.stringify([request.path, request.body]);
     if (!outcomesByKey.has(key)) {
-      outcomesByKey.set(key, { fingerprint, result: route.handle(request) });
+      // The promise holds a refusal too, which a replay must repeat.
+      const result = new Promise((resolve) => resolve(route.handle(request)));
+      result.catch((error) => error.status >= FIRST_RETRYABLE_STATUS && outcomesByKey.delete(key));
+      outcomesByKey.set(key, { fingerprint, result });
     }
     const outcome = outcomesByKey.get(key);
     if (outcome.fingerprint !== fingerprint) throw new RuleError('idempotency_key_reused');

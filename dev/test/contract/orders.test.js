@@ -162,6 +162,18 @@ await describeBothBackends((server) => {
     assert.equal(assertSuccess(replay).addressText, undefined);
   });
 
+  test('a refusal is repeated for its key, even when its cause is gone', async () => {
+    const recycler = await server.createRecycler({ activeRole: 'collector' });
+    const options = { idempotencyKey: 'post' };
+    await recycler.post('/orders', ORDER_FIELDS, options);
+    assertSuccess(await recycler.patch('/me', { activeRole: 'recycler' }));
+    assertError(
+      await recycler.post('/orders', ORDER_FIELDS, options),
+      422,
+      'recycler_role_required',
+    );
+  });
+
   test('the same key with another body is refused', async () => {
     const recycler = await server.createRecycler();
     const options = { idempotencyKey: 'post' };
