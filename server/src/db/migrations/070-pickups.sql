@@ -59,8 +59,7 @@ CREATE TABLE reports (
   kind text NOT NULL,
   details text,
   created_at timestamptz NOT NULL,
-  reviewed_at timestamptz,
-  review_note text
+  reviewed_at timestamptz
 );
 CREATE INDEX reports_reporter ON reports (reporter_id);
 CREATE INDEX reports_reported ON reports (reported_id);
