@@ -1,6 +1,8 @@
 import {
   MIDDLE_STATUSES,
+  MIN_WITHDRAWABLE_BALANCE_BANI,
   RuleError,
+  assertRemainderForfeited,
   getOrderRole,
   parseEmail,
   parseIban,
@@ -56,6 +58,23 @@ function assertCanSwitchRole(store, user) {
   });
 }
 
+function listDeletionBlockers(store, { id: userId, balanceBani }) {
+  const order = store.orders.find(
+    (candidate) => !candidate.endedAt && getOrderRole(candidate, userId),
+  );
+  const canWithdraw = balanceBani >= MIN_WITHDRAWABLE_BALANCE_BANI;
+  return [
+    order && { code: 'deletion_blocked_by_orders', details: { orderId: order.id } },
+    canWithdraw && { code: 'deletion_blocked_by_balance', details: { balanceBani } },
+  ].filter(Boolean);
+}
+
+function revokeAllTokens(store, user) {
+  for (const [token, userId] of store.userIdsByToken) {
+    if (userId === user.id) store.userIdsByToken.delete(token);
+  }
+}
+
 export const accountRoutes = {
   'GET /health': { isPublic: true, handle: () => ({ status: 'ok' }) },
 
@@ -79,7 +98,7 @@ export const accountRoutes = {
       const email = unwrapField('email', parseEmail(body.email));
       const code = unwrapField('code', parseSignInCode(body.code));
       if (code !== SIGN_IN_CODE || !store.emailsWithCode?.delete(email)) {
-        throw new RuleError('code_invalid');
+        throw new RuleError('code_invalid', { field: 'code' });
       }
       const user =
         store.users.find((candidate) => candidate.email === email) ?? insertUser(store, { email });
@@ -87,10 +106,24 @@ export const accountRoutes = {
     },
   },
 
+  'POST /auth/providers/:provider/start': {
+    isPublic: true,
+    handle: ({ params }) => ({ authorizationUrl: `https://${params.provider}.test/authorize` }),
+  },
+
   'DELETE /auth/session': {
     status: 204,
-    handle({ store, token }) {
+    handle({ store, token, user }) {
       store.userIdsByToken.delete(token);
+      user.pushToken = null;
+    },
+  },
+
+  'DELETE /auth/sessions': {
+    status: 204,
+    handle({ store, user }) {
+      revokeAllTokens(store, user);
+      user.pushToken = null;
     },
   },
 
@@ -103,6 +136,32 @@ export const accountRoutes = {
         .map(([field, parseField]) => [field, parseField(body)]);
       if (body.activeRole && body.activeRole !== user.activeRole) assertCanSwitchRole(store, user);
       return presentUser(Object.assign(user, Object.fromEntries(changes)));
+    },
+  },
+
+  'GET /me/export': {
+    handle: ({ store, user }) => ({
+      formatVersion: 1,
+      exportedAt: store.clock.now(),
+      user: presentUser(user),
+    }),
+  },
+
+  'GET /me/deletion': {
+    handle: ({ store, user }) => ({
+      balanceBani: user.balanceBani,
+      blockers: listDeletionBlockers(store, user),
+    }),
+  },
+
+  'DELETE /me': {
+    status: 204,
+    handle({ store, user, query }) {
+      const [blocker] = listDeletionBlockers(store, user);
+      if (blocker) throw new RuleError(blocker.code, blocker);
+      assertRemainderForfeited(user, Number(query.forfeitBani));
+      revokeAllTokens(store, user);
+      Object.assign(user, { email: null, deletedAt: store.clock.now() });
     },
   },
 };

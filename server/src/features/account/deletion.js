@@ -18,18 +18,18 @@ const ERASED_USER_FIELDS = {
   pushToken: null,
 };
 
-/** Returns a RuleError for each feature that makes the deletion of `user` wait. */
+/** Returns a RuleError for each reason that makes the deletion of `user` wait. */
 async function listDeletionBlockers(context, user) {
-  const blockers = [];
+  const blockersByCode = new Map();
   for (const feature of context.features) {
     try {
       await feature.assertUserDeletable?.(context, user);
     } catch (error) {
       if (!(error instanceof RuleError)) throw error;
-      blockers.push(error);
+      blockersByCode.set(error.code, error);
     }
   }
-  return blockers;
+  return [...blockersByCode.values()];
 }
 
 export async function getDeletionStatus(context, userId) {

@@ -1,0 +1,38 @@
+import { RuleError } from '@naveta/rules';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createFakeBackend, renderApp } from '../support';
+
+export async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Presses the dialog's button where the screen behind it has one of the same name. */
+export async function pressLastButton(name) {
+  await userEvent.press(screen.getAllByRole('button', { name }).at(-1));
+}
+
+export async function pasteText(label, text) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+export function waitForRoute(app, routeName) {
+  return waitFor(() => expect(app.getCurrentRoute().name).toBe(routeName));
+}
+
+export function listRequests(backend, routeKey) {
+  return backend.requests.filter(({ method, path }) => `${method} ${path}` === routeKey);
+}
+
+/** Makes `routeKey` answer with the error `code`. Returns a function that restores the route. */
+export function failRoute(backend, routeKey, code, details) {
+  return backend.overrideRoute(routeKey, () => {
+    throw new RuleError(code, { details });
+  });
+}
+
+/** Opens `route` as a new user, and returns `{ app, backend, user }`. */
+export async function renderAsUser(route, userFields, options) {
+  const backend = createFakeBackend();
+  const user = backend.createUser(userFields);
+  return { backend, user, app: await renderApp({ backend, user, route, ...options }) };
+}
