@@ -39,3 +39,10 @@ it('Romanian has three plural forms of "bottle"', () => {
     ['0 sticle', '1 sticlă', '19 sticle', '20 de sticle', '101 sticle', '120 de sticle'],
   );
 });
+
+it("a placeholder in a user's text stays text, also before a formatted value", () => {
+  // A key with no translation is used as its own template.
+  const template = '{{reason}} {{declaredCount, bottles}}';
+  const params = { reason: '{{code}} $t(mailFooter)', code: '123456', declaredCount: 40 };
+  assert.equal(translate('en', template, params), '{{code}} $t(mailFooter) 40 bottles');
+});
