@@ -1,0 +1,77 @@
+import { calculateAvailable, calculateMaxWithdrawal } from '@naveta/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../context/SessionContext';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Card, Section } from '../ui';
+import { AmountRow } from './AmountRow';
+import { BankPageButton } from './BankPageButton';
+import { WithdrawalGoal } from './WithdrawalGoal';
+
+function PendingDepositCard({ deposit }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const step = deposit.actionUrl ? 'challenge' : 'pending';
+  return (
+    <Card testID="pending-deposit">
+      <AmountRow
+        icon="clock-outline"
+        tone="warning"
+        title={t('wallet:pendingDeposit')}
+        subtitle={t(`wallet:deposit.steps.${step}.title`)}
+        amount={formatMoney(deposit.netBani)}
+        amountColor="textSecondary"
+      />
+      {step === 'challenge' && <BankPageButton compact variant="secondary" deposit={deposit} />}
+    </Card>
+  );
+}
+
+function HoldCard({ hold }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatBottles, formatMoney } = useFormatters();
+  const title = formatBottles(hold.declaredCount);
+  const subtitle = `${t(`common:status.${hold.status}`)} · ${hold.areaText}`;
+  const amount = formatMoney(hold.amountBani);
+  return (
+    <Card
+      testID="wallet-hold"
+      aria-label={`${title}, ${amount}, ${subtitle}`}
+      onPress={() => navigation.navigate('Order', { orderId: hold.orderId })}
+    >
+      <AmountRow
+        icon="lock-outline"
+        tone={hold.status === 'disputed' ? 'danger' : 'warning'}
+        {...{ title, subtitle, amount }}
+      />
+    </Card>
+  );
+}
+
+/** What stands between the balance and the transactions: pending deposits and holds. */
+export function WalletSummary({ wallet }) {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const availableBani = calculateAvailable(wallet);
+  const hasActivity = wallet.activity.length > 0;
+  const isBelowMinimum = calculateMaxWithdrawal(availableBani) === 0;
+  return (
+    <>
+      {wallet.pendingDeposits.map((deposit) => (
+        <PendingDepositCard key={deposit.id} deposit={deposit} />
+      ))}
+      {user.activeRole === 'recycler' && isBelowMinimum && hasActivity && (
+        <WithdrawalGoal availableBani={availableBani} />
+      )}
+      {wallet.holds.length > 0 && (
+        <Section title={t('wallet:holds')}>
+          {wallet.holds.map((hold) => (
+            <HoldCard key={hold.orderId} hold={hold} />
+          ))}
+        </Section>
+      )}
+      {hasActivity && <Section title={t('wallet:transactions')} />}
+    </>
+  );
+}
