@@ -6,6 +6,7 @@ import { startTestServer } from '../support/testServer.js';
 import {
   GOOGLE_WALLET,
   createDeposit,
+  dumpDatabase,
   fetchBalance,
   fetchWallet,
   listLedgerRows,
@@ -91,9 +92,7 @@ describe('POST /wallet/deposit', () => {
   it('keeps the wallet token out of the database and the log', async () => {
     const token = 'secret-wallet-token';
     await createDeposit(server, { token, idempotencyKey: 'a', fault: { rawBody: token } });
-    const [{ dump }] = await server.selectRows(
-      "SELECT schema_to_xml('public', false, false, '')::text AS dump",
-    );
+    const dump = await dumpDatabase(server);
     assert.ok(dump.includes('<wallet_kind>'));
     assert.ok(!(dump + server.logLines.join()).includes(token));
   });

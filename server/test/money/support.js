@@ -97,3 +97,16 @@ export async function findViewRow(server, viewName, id) {
   const [row] = await server.selectRows(`SELECT * FROM operator.${viewName} WHERE id = $1`, [id]);
   return row;
 }
+
+/** The deposit's status and its user's balance. */
+export async function fetchOutcome({ user, deposit }) {
+  return [(await fetchDeposit(user, deposit)).status, await fetchBalance(user)];
+}
+
+/** Every row of every table, as text. */
+export async function dumpDatabase(server) {
+  const [{ dump }] = await server.selectRows(`
+    SELECT string_agg(table_to_xml(tablename::text, false, false, '')::text, '') AS dump
+    FROM pg_tables WHERE schemaname = 'public'`);
+  return dump;
+}

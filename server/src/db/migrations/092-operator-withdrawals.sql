@@ -33,7 +33,7 @@ SELECT withdrawal.id, withdrawal.reference, withdrawal.created_at,
     CASE WHEN holder.name IS NULL THEN 'no_holder_name' END
   ], NULL) AS flags,
   withdrawal.batch_number, batch.taken_by,
-  withdrawal.user_id, escape_formulas(users.email) AS email
+  withdrawal.user_id, escape_formulas(users.email) AS email, users.language
 FROM withdrawals AS withdrawal
 JOIN users ON users.id = withdrawal.user_id
 LEFT JOIN withdrawal_batches AS batch ON batch.number = withdrawal.batch_number

@@ -13,6 +13,7 @@ const MIN_LOOKUP_INTERVAL_MS = 2000;
 const MAX_LOOKUP_INTERVAL_MS = HOUR_MS;
 
 const PROBLEM_STATES = ['mismatched', 'needs_review', 'bad_api_key'];
+const UNANSWERED_STATES = ['unknown', 'locked', 'bad_api_key', 'refused'];
 const FAILURE_REASONS_BY_STATE = {
   declined: 'declined',
   cancelled: 'not_completed',
@@ -61,8 +62,7 @@ async function updatePendingDeposit(context, deposit, report) {
 
 /** The interval grows with the deposit's age. An ended deposit needs only one readable answer. */
 function calculateNextLookupTime(deposit, report, now) {
-  const hasAnswer = report.gatewayStatus || !['unknown', 'locked'].includes(report.state);
-  if (deposit.status !== 'pending' && hasAnswer) return null;
+  if (deposit.status !== 'pending' && !UNANSWERED_STATES.includes(report.state)) return null;
   const intervalMs = Math.max((now - deposit.createdAt) / 5, MIN_LOOKUP_INTERVAL_MS);
   return new Date(now.getTime() + Math.min(intervalMs, MAX_LOOKUP_INTERVAL_MS));
 }

@@ -10,6 +10,7 @@ import { Transaction } from 'sequelize';
 
 import { finalizeWithdrawalEntries, postLedgerEvent } from '../../ledger/ledger.js';
 import { assertUserActive, lockCaller, lockUsers } from '../../users/locks.js';
+import { notifyIbanChange } from '../account/profile.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 
 /** The mail cannot be switched off: it is how the owner of a stolen phone learns of a withdrawal. */
@@ -35,6 +36,7 @@ export async function requestWithdrawal(context, { userId, amountBani, iban, hol
   assertUserActive(user);
   assertFundsAvailable(user, amountBani + WITHDRAWAL_FEE_BANI);
 
+  await notifyIbanChange(context, user, iban);
   await user.update({ iban, holderName: holderName ?? user.holderName });
   const withdrawal = await context.models.Withdrawal.create({
     userId,
