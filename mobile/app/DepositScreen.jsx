@@ -1,4 +1,4 @@
-import { calculateCoveringDeposit, formatAmount } from '@naveta/rules';
+import { calculateAvailable, calculateCoveringDeposit, formatAmount } from '@naveta/rules';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { DepositFooter } from '../components/wallet/DepositFooter';
 import { DepositProgress, getDepositStep } from '../components/wallet/DepositProgress';
 import { usePreferences } from '../context/PreferencesContext';
 import { useServices } from '../context/ServicesContext';
+import { useSession } from '../context/SessionContext';
 import { useShowToast } from '../context/ToastContext';
 import { useDeposit } from '../hooks/useDeposit';
 import { usePublicSettings } from '../hooks/usePublicSettings';
@@ -20,6 +21,7 @@ export default function DepositScreen({ navigation, route }) {
   const { orderId, neededBani = 0 } = route.params ?? {};
   const { t } = useTranslation();
   const { language } = usePreferences();
+  const { user } = useSession();
   const { deviceWallet } = useServices();
   const showToast = useShowToast();
   const settingsQuery = usePublicSettings();
@@ -50,6 +52,7 @@ export default function DepositScreen({ navigation, route }) {
   return (
     <Screen
       title={t('wallet:deposit.title')}
+      subtitle={t('wallet:deposit.available', { availableBani: calculateAvailable(user) })}
       footer={
         merchant && <DepositFooter payment={payment} merchant={merchant} onPay={submitAmount} />
       }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyleHook } from '../../styles';
 import { isHoldRow } from '../../utils/walletActivity';
-import { Card, Column, Icon, Row, Text } from '../ui';
+import { Card, Column, Row, Text } from '../ui';
 import { AmountRow } from './AmountRow';
 import { WithdrawalStatusChip } from './WithdrawalStatusChip';
 
@@ -37,67 +37,71 @@ function EventParts({ parts }) {
   );
 }
 
-/** One movement of money with its parts. It opens its order, or calls `onOpenWithdrawal(id)`. */
-export const EventCard = memo(function EventCard({ event, onOpenWithdrawal }) {
+function useEventText({ kind, amountBani, isHoldOnly, rows, createdAt, bottleCount, withdrawal }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatBottles, formatMoney, formatSignedMoney, formatTime } = useFormatters();
-  const { kind, amountBani, isHoldOnly, rows, orderId, withdrawal } = event;
-
   // A hold has no sign, because it does not change the balance.
   const amount = isHoldOnly ? formatMoney(amountBani) : formatSignedMoney(amountBani);
-  const isVoid = withdrawal?.status === 'rejected';
-  const signColor = amountBani > 0 ? 'primary' : 'text';
   const title = t(`wallet:events.${kind}`);
-  const subtitle = [
-    formatTime(event.createdAt),
-    orderId && formatBottles(event.bottleCount),
-    withdrawal && t('wallet:withdrawal.accountEnding', { ending: withdrawal.iban.slice(-4) }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const subtitleItems = [
+    formatTime(createdAt),
+    bottleCount && formatBottles(bottleCount),
+    kind === 'withdrawal' && `RO••${withdrawal.iban.slice(-4)}`,
+    kind === 'withdrawal_refund' && t('wallet:withdrawal.refunded'),
+  ];
+  const subtitle = subtitleItems.filter(Boolean).join(' · ');
   const parts = (rows.length > 1 ? rows : []).map((row) => ({
     id: row.id,
     label: t(`wallet:parts.${row.type}`),
     amount: isHoldRow(row) ? formatMoney(row.amountBani) : formatSignedMoney(row.amountBani),
     color: isHoldRow(row) ? 'textSecondary' : 'text',
   }));
-  const spokenParts = [
+  const spokenItems = [
     title,
     amount,
-    withdrawal && t(`wallet:withdrawal.status.${withdrawal.status}`),
     subtitle,
+    kind === 'withdrawal' && t(`wallet:withdrawal.status.${withdrawal.status}`),
     ...parts.map((part) => `${part.label} ${part.amount}`),
   ];
+  return { title, subtitle, amount, parts, label: spokenItems.filter(Boolean).join(', ') };
+}
+
+/** One movement of money with its parts. It opens its order, or calls `onOpenWithdrawal(id)`. */
+export const EventCard = memo(function EventCard({ event, onOpenWithdrawal }) {
+  const navigation = useNavigation();
+  const { parts, label, ...rowText } = useEventText(event);
+  const { kind, orderId, withdrawal } = event;
+  const isLink = Boolean(orderId || withdrawal);
+  const signColor = event.amountBani > 0 ? 'primary' : 'text';
 
   function openDetails() {
     if (withdrawal) onOpenWithdrawal(withdrawal.id);
     else navigation.navigate('Order', { orderId });
   }
 
-  const hasDetails = Boolean(orderId || withdrawal);
   return (
     <Card
       accessible
       testID={`wallet-event-${kind}`}
-      aria-label={hasDetails ? spokenParts.filter(Boolean).join(', ') : undefined}
-      onPress={hasDetails ? openDetails : undefined}
+      aria-label={isLink ? label : undefined}
+      onPress={isLink ? openDetails : undefined}
     >
       <AmountRow
         {...EVENT_STYLES[kind]}
-        {...{ title, subtitle, amount, isVoid }}
-        amountColor={isHoldOnly || isVoid ? 'textSecondary' : signColor}
-      />
-      {parts.length > 0 && !isVoid && <EventParts parts={parts} />}
-      {kind === 'withdrawal' && (
-        <Row gap="sm">
-          <Column flex gap="sm">
+        {...rowText}
+        isLink={isLink}
+        amountColor={event.isHoldOnly ? 'textSecondary' : signColor}
+      >
+        {kind === 'withdrawal' && (
+          <>
             <WithdrawalStatusChip status={withdrawal.status} />
-            {isVoid && <Text variant="caption">{withdrawal.rejectionReason}</Text>}
-          </Column>
-          <Icon name="chevron-right" />
-        </Row>
-      )}
+            {withdrawal.status === 'rejected' && (
+              <Text variant="caption">{withdrawal.rejectionReason}</Text>
+            )}
+          </>
+        )}
+      </AmountRow>
+      {parts.length > 0 && <EventParts parts={parts} />}
     </Card>
   );
 });

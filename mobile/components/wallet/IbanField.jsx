@@ -1,15 +1,20 @@
 import { formatIban, parseIban } from '@naveta/rules';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useCreateValidator, useErrorMessage } from '../../hooks/useErrorMessage';
+import { findBankName } from '../../utils/bankNames';
 import { Input } from '../ui';
 
 /** Errors that further typing cannot mend. They show at once, and the rest when the form asks. */
 const IMMEDIATE_ERROR_CODES = ['iban_not_romanian', 'iban_checksum'];
+/** The screen width at which a whole IBAN fits on one line of normal text. */
+const SINGLE_LINE_WIDTH = 360;
 
 /** The form's value is the text as shown: submit `parseIban(text).value`. */
 export function IbanField({ control, name = 'iban', optional = false, hint, ...inputProps }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const getErrorMessage = useErrorMessage();
   const validateIban = useCreateValidator()(parseIban);
   const { field, fieldState } = useController({
@@ -19,6 +24,10 @@ export function IbanField({ control, name = 'iban', optional = false, hint, ...i
   });
   const { value: iban, error } = parseIban(field.value);
   const isImmediateError = IMMEDIATE_ERROR_CODES.includes(error?.code);
+
+  const bankName = iban && findBankName(iban);
+  const validHint = bankName ? t('wallet:iban.bank', { bankName }) : t('wallet:iban.valid');
+  const isCramped = width / fontScale < SINGLE_LINE_WIDTH;
 
   // Regrouping moves the cursor to the end, so an edit in the middle is regrouped only on blur.
   function handleChangeText(text) {
@@ -37,11 +46,14 @@ export function IbanField({ control, name = 'iban', optional = false, hint, ...i
       ref={field.ref}
       label={t('wallet:iban.label')}
       placeholder="RO00 BANK 0000 0000 0000 0000"
-      hint={hint ?? (iban ? t('wallet:iban.valid') : t('wallet:iban.hint'))}
+      hint={hint ?? (iban ? validHint : t('wallet:iban.hint'))}
       error={isImmediateError ? getErrorMessage(error) : error && fieldState.error?.message}
       value={field.value}
       onChangeText={handleChangeText}
       onBlur={handleBlur}
+      multiline={isCramped && fontScale > 1}
+      inputStyle={isCramped && styles.cramped}
+      submitBehavior="blurAndSubmit"
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}
@@ -50,3 +62,7 @@ export function IbanField({ control, name = 'iban', optional = false, hint, ...i
     />
   );
 }
+
+const styles = StyleSheet.create({
+  cramped: { minHeight: 50, fontSize: 14, textAlignVertical: 'center' },
+});

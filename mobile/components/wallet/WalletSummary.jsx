@@ -22,7 +22,9 @@ function PendingDepositCard({ deposit }) {
         amount={formatMoney(deposit.netBani)}
         amountColor="textSecondary"
       />
-      {step === 'challenge' && <BankPageButton compact variant="secondary" deposit={deposit} />}
+      {step === 'challenge' && (
+        <BankPageButton compact variant="secondary" offlineReason={null} deposit={deposit} />
+      )}
     </Card>
   );
 }
@@ -41,6 +43,7 @@ function HoldCard({ hold }) {
       onPress={() => navigation.navigate('Order', { orderId: hold.orderId })}
     >
       <AmountRow
+        isLink
         icon="lock-outline"
         tone={hold.status === 'disputed' ? 'danger' : 'warning'}
         {...{ title, subtitle, amount }}

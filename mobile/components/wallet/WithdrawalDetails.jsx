@@ -2,6 +2,7 @@ import { formatIban } from '@naveta/rules';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyleHook } from '../../styles';
+import { findBankName } from '../../utils/bankNames';
 import { Column, Divider, Text, ValueRow } from '../ui';
 
 /** A null `amountBani` draws dashes, for a form that holds no valid amount yet. */
@@ -37,7 +38,7 @@ export function BankAccount({ iban, holderName }) {
   return (
     <Column accessible gap="xs" style={styles.account}>
       <Text variant="caption" color="textSecondary">
-        {t('wallet:withdrawal.account')}
+        {findBankName(iban) ?? t('wallet:withdrawal.account')}
       </Text>
       {Boolean(holderName) && <Text variant="bodyStrong">{holderName}</Text>}
       <Text selectable variant="label">
