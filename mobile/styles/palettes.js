@@ -15,8 +15,9 @@ export const lightPalette = {
     onDanger: '#FFFFFF',
     accent: '#FFC107',
     onAccent: '#3B2A00',
-    // brand and lime are for graphics only: they are too light for text.
+    // brand, brandMuted and lime are for graphics only: they are too light for text.
     brand: '#0E9F6E',
+    brandMuted: '#8FD9BA',
     lime: '#8BC34A',
     headerStart: '#047857',
     headerEnd: '#46636F',
@@ -63,6 +64,7 @@ export const darkPalette = {
     accent: '#FFB300',
     onAccent: '#3B2A00',
     brand: '#1DB588',
+    brandMuted: '#2A7560',
     lime: '#7CB342',
     headerStart: '#065F46',
     headerEnd: '#33474F',

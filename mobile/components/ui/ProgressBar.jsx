@@ -4,7 +4,7 @@ import { createStyleHook } from '../../styles';
 import { useEntranceProgress } from './FadeIn';
 
 /** `fraction` runs from 0 to 1. `label` is the accessible name. */
-export function ProgressBar({ fraction, label }) {
+export function ProgressBar({ fraction, label, onHeader = false }) {
   const styles = useStyles();
   const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
   const entrance = useEntranceProgress(800);
@@ -17,9 +17,9 @@ export function ProgressBar({ fraction, label }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={[styles.track, onHeader && styles.trackOnHeader]}
     >
-      <Animated.View style={[styles.fill, widthStyle]} />
+      <Animated.View style={[styles.fill, onHeader && styles.fillOnHeader, widthStyle]} />
     </View>
   );
 }
@@ -32,4 +32,6 @@ const useStyles = createStyleHook(({ colors, radii }) => ({
     backgroundColor: colors.skeleton,
   },
   fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.brand },
+  trackOnHeader: { backgroundColor: colors.headerControl },
+  fillOnHeader: { backgroundColor: colors.accent },
 }));

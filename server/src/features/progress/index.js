@@ -1,1 +1,3 @@
-export const progressFeature = {};
+import { progressRoutes } from './routes.js';
+
+export const progressFeature = { routes: progressRoutes };

@@ -1,0 +1,35 @@
+import {
+  CLAIM_TIMEOUT_MS,
+  COLLECTOR_PRICE_BANI,
+  CONFIRMATION_TIMEOUT_MS,
+  CONTAINER_DEPOSIT_BANI,
+  DECLARED_COUNT_RANGE,
+  DEPOSIT_FEE_PERCENT,
+  DEPOSIT_RANGE,
+  HOUR_MS,
+  MAX_CLAIMED_ORDERS,
+  MAX_OPEN_ORDERS,
+  MAX_RELEASES,
+  RELEASE_WINDOW_MS,
+  WITHDRAWAL_FEE_BANI,
+  WITHDRAWAL_RANGE,
+} from '@naveta/rules';
+
+/** The figures that the help texts quote, taken from the rules so that the two cannot differ. */
+export const HELP_VALUES = {
+  claimHours: CLAIM_TIMEOUT_MS / HOUR_MS,
+  collectorPriceBani: COLLECTOR_PRICE_BANI,
+  confirmationHours: CONFIRMATION_TIMEOUT_MS / HOUR_MS,
+  containerDepositBani: CONTAINER_DEPOSIT_BANI,
+  depositFeePercent: DEPOSIT_FEE_PERCENT,
+  maxBottles: DECLARED_COUNT_RANGE.max,
+  maxClaimedOrders: MAX_CLAIMED_ORDERS,
+  maxDepositBani: DEPOSIT_RANGE.maxBani,
+  maxOpenOrders: MAX_OPEN_ORDERS,
+  maxReleases: MAX_RELEASES,
+  minBottles: DECLARED_COUNT_RANGE.min,
+  minDepositBani: DEPOSIT_RANGE.minBani,
+  minWithdrawalBani: WITHDRAWAL_RANGE.minBani,
+  releaseWindowHours: RELEASE_WINDOW_MS / HOUR_MS,
+  withdrawalFeeBani: WITHDRAWAL_FEE_BANI,
+};

@@ -1,0 +1,3 @@
+export function fetchProgress(client, options) {
+  return client.get('/progress', options);
+}
