@@ -1,10 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { createFakeBackend, renderApp } from '../support';
-
-function renderSignedIn(userFields, options) {
-  const backend = createFakeBackend();
-  return renderApp({ backend, user: backend.createUser(userFields), ...options });
-}
+import { renderApp } from '../support';
+import { renderSignedIn } from './renderSignedIn';
 
 function getTabLabels() {
   return screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);

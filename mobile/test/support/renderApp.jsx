@@ -55,6 +55,7 @@ export async function renderApp({
   params,
   url = null,
   tokenStore = createMemoryTokenStore(user?.token),
+  waitForNavigator = true,
   children,
   ...services
 } = {}) {
@@ -83,7 +84,7 @@ export async function renderApp({
       {children}
     </NavetaApp>,
   );
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  if (waitForNavigator) await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 
   const app = {
     backend,
