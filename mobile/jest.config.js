@@ -2,6 +2,7 @@
 const TRANSFORMED_PACKAGES = [
   '@expo',
   '@formatjs',
+  '@google/react-native-make-payment',
   '@react-native',
   '@react-navigation',
   '@rnw-community',

@@ -23,6 +23,8 @@ export default function NavetaApp({
   tokenStore,
   MapView,
   deviceWallet,
+  signInBrowser,
+  fileSharer,
   notifier,
   navigationRef,
   children,
@@ -30,8 +32,26 @@ export default function NavetaApp({
   const [isFontLoaded, fontError] = useFonts(ICON_FONT);
   const [deviceStore, setDeviceStore] = useState(null);
   const services = useMemo(
-    () => ({ apiClient, tokenStore, MapView, deviceWallet, notifier, deviceStore }),
-    [apiClient, tokenStore, MapView, deviceWallet, notifier, deviceStore],
+    () => ({
+      apiClient,
+      tokenStore,
+      MapView,
+      deviceWallet,
+      signInBrowser,
+      fileSharer,
+      notifier,
+      deviceStore,
+    }),
+    [
+      apiClient,
+      tokenStore,
+      MapView,
+      deviceWallet,
+      signInBrowser,
+      fileSharer,
+      notifier,
+      deviceStore,
+    ],
   );
 
   useEffect(() => {

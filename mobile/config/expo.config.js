@@ -86,7 +86,7 @@ function createExpoConfig({
       ],
       ['@rnw-community/react-native-payments/app.plugin', { merchantIdentifier: appleMerchantId }],
     ],
-    extra: { apiUrl, appleMerchantId },
+    extra: { apiUrl },
   };
 }
 

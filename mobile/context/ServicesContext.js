@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 export const ServicesContext = createContext(null);
 
-/** Returns `{ apiClient, tokenStore, MapView, deviceWallet, notifier, deviceStore }`. */
+/** Returns the services that NavetaApp received as props, and `deviceStore`. */
 export function useServices() {
   return useContext(ServicesContext);
 }

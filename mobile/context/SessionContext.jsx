@@ -27,10 +27,10 @@ function CurrentUserProvider({ manager, session, children }) {
 
 /** Renders `children` once the stored session is restored, and remounts them for each user. */
 export function SessionProvider({ children }) {
-  const { apiClient, tokenStore, deviceStore } = useServices();
+  const { apiClient, tokenStore, fileSharer, deviceStore } = useServices();
   const [session, setSession] = useState(null);
   const [manager] = useState(() =>
-    createSessionManager({ apiClient, tokenStore, deviceStore, onChange: setSession }),
+    createSessionManager({ apiClient, tokenStore, fileSharer, deviceStore, onChange: setSession }),
   );
   useEffect(() => manager.start(), [manager]);
 

@@ -6,6 +6,7 @@ import { fetchNotifications, markNotificationsRead } from '../services/api/notif
 import { useApiMutation } from './useApiMutation';
 
 const NOTIFICATIONS_KEY = ['notifications'];
+const ACCOUNT_KINDS = ['iban_changed', 'provider_linked'];
 
 export function useNotifications(options) {
   const apiClient = useApiClient();
@@ -48,15 +49,20 @@ export function useMarkNotificationsRead() {
   });
 }
 
-/** Returns a function that marks a notification as read and opens its order, or else the wallet. */
+function getDestination({ kind, orderId }) {
+  if (orderId) return { name: kind === 'message' ? 'Messages' : 'Order', params: { orderId } };
+  return { name: 'Tabs', params: { screen: ACCOUNT_KINDS.includes(kind) ? 'Profile' : 'Wallet' } };
+}
+
+/** Returns a function that marks a notification as read and opens the screen that it concerns. */
 export function useOpenNotification() {
   const navigation = useNavigation();
   const { mutate: markRead } = useMarkNotificationsRead();
   return useCallback(
-    ({ id, orderId, read }) => {
-      if (!read) markRead({ id });
-      if (orderId) navigation.navigate('Order', { orderId });
-      else navigation.navigate('Tabs', { screen: 'Wallet' }, { pop: true });
+    (notification) => {
+      const { name, params } = getDestination(notification);
+      if (!notification.read) markRead({ id: notification.id });
+      navigation.navigate(name, params, { pop: name === 'Tabs' });
     },
     [markRead, navigation],
   );

@@ -12,7 +12,7 @@ export function selectLanguage(deviceLocales) {
   return locale?.languageCode ?? FALLBACK_LANGUAGE;
 }
 
-export function createI18n(language) {
+function createTranslator(language) {
   const i18n = createInstance();
   i18n.init({
     lng: language,
@@ -25,7 +25,14 @@ export function createI18n(language) {
     interpolation: { escapeValue: false },
   });
 
-  const formatters = createFormatters(language, i18n.getFixedT(language));
+  return i18n;
+}
+
+export function createI18n(language) {
+  const i18n = createTranslator(language);
+  // An instance's interpolator is not re-entrant: a formatter that called back into `i18n` would
+  // rescan inserted values, and loop forever on a display name such as "{{name}}".
+  const formatters = createFormatters(language, createTranslator(language).t);
   const templateFormats = {
     bottles: formatters.formatBottles,
     date: formatters.formatDate,

@@ -1,4 +1,4 @@
-import { fetchCurrentUser, revokeSession, updateCurrentUser } from './api/currentUser';
+import { fetchCurrentUser, revokeSession } from './api/currentUser';
 import { createQueryClient, persistQueryCache } from './storage/queryCache';
 import { deleteUserStores, openUserStore } from './storage/recordStore';
 
@@ -11,7 +11,7 @@ const USER_ID_RECORD = { name: 'sessionUserId', version: 1 };
  * while signed out. Each session has its own query client and store, so a response that arrives
  * after sign-out can reach neither the disk nor the next user.
  */
-export function createSessionManager({ apiClient, tokenStore, deviceStore, onChange }) {
+export function createSessionManager({ apiClient, tokenStore, fileSharer, deviceStore, onChange }) {
   let session = null;
 
   function releaseSession() {
@@ -48,17 +48,14 @@ export function createSessionManager({ apiClient, tokenStore, deviceStore, onCha
       deleteUserStores(),
       deviceStore.setValue(USER_ID_RECORD, null),
       tokenStore.clearToken(),
+      fileSharer.deleteFiles(),
     ]);
   }
 
-  /** Ends the session at once, then clears `pushToken` and revokes the token if online. */
+  /** Ends the session at once. If online, the backend then revokes the token and clears `pushToken`. */
   async function signOut() {
-    const { token, queryClient } = session;
-    if (!token) return;
-    const client = apiClient.withOptions({ token });
-    const hasPushToken = Boolean(queryClient.getQueryData(CURRENT_USER_KEY)?.pushToken);
+    const client = apiClient.withOptions({ token: session.token });
     await endSession();
-    if (hasPushToken) await Promise.allSettled([updateCurrentUser(client, { pushToken: null })]);
     await Promise.allSettled([revokeSession(client)]);
   }
 

@@ -20,7 +20,7 @@ export const notificationRoutes = {
         NOTIFICATION_PAGE_SIZE,
       );
       return {
-        notifications: page.map(({ userId, ...notification }) => notification),
+        notifications: page,
         unreadCount: countUnread(notifications),
         nextCursor,
       };

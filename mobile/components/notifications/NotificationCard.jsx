@@ -8,6 +8,7 @@ import { Card, Column, IconTile, Row, Text } from '../ui';
 
 const REOPENED_STYLE = { icon: 'undo-variant', tone: 'warning' };
 const REMINDER_STYLE = { icon: 'alarm', tone: 'warning' };
+const SECURITY_STYLE = { icon: 'shield-alert-outline', tone: 'warning' };
 const ORDER_STYLE = { icon: 'bell-outline', tone: 'info' };
 const WALLET_STYLE = { icon: 'wallet-outline', tone: 'neutral' };
 
@@ -25,6 +26,9 @@ const STYLES_BY_KIND = {
   pickup_reminder: REMINDER_STYLE,
   confirmation_reminder: REMINDER_STYLE,
   still_available: REMINDER_STYLE,
+  message: { icon: 'message-text-outline', tone: 'info' },
+  iban_changed: SECURITY_STYLE,
+  provider_linked: SECURITY_STYLE,
 };
 
 export const NotificationCard = memo(function NotificationCard({ notification, now, onPress }) {

@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A pressable pill: a toggle if `selected` is given, otherwise a button. */
-export function ChoiceChip({ label, icon, selected, onPress, ...props }) {
+export function ChoiceChip({ label, icon, selected, onPress, style, ...props }) {
   const styles = useStyles();
   return (
     <Touchable
@@ -13,7 +13,7 @@ export function ChoiceChip({ label, icon, selected, onPress, ...props }) {
       aria-label={label}
       aria-checked={selected}
       onPress={() => onPress()}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, selected && styles.selected, style]}
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={selected ? 'onPrimary' : 'primary'} />}

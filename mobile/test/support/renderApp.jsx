@@ -45,7 +45,7 @@ function ContextProbe({ contextRef }) {
 /**
  * Renders the whole app over the in-memory `backend`, signed in as `user` if one is given.
  * `route` and `params` open a screen, and `url` starts the app from a deep link.
- * Other options (`tokenStore`, `MapView`, `deviceWallet`, `notifier`, `children`) go to NavetaApp.
+ * Other options (`children` and the device services) go to NavetaApp.
  */
 export async function renderApp({
   backend = createFakeBackend(),
@@ -77,6 +77,7 @@ export async function renderApp({
       apiClient={apiClient}
       tokenStore={tokenStore}
       MapView={NativeMapView}
+      fileSharer={{ shareFile: async () => {}, deleteFiles: async () => {} }}
       navigationRef={navigationRef}
       {...services}
     >
