@@ -7,6 +7,7 @@ import { isGivenName, isHungarianGivenName } from '../text/givenNames.js';
 import { COMMEMORATED_YEARS, CONNECTORS, isInitial, TITLES } from '../text/vocabulary.js';
 import { measureKnownName } from './knownStreetNames.js';
 import {
+  hasHungarianSpelling,
   hasSurnameEnding,
   isAdjective,
   isGenitive,
@@ -15,6 +16,9 @@ import {
   isMononym,
   isNameWord,
 } from './wordClasses.js';
+
+/** These are everyday words too, so an unknown name counts only before its own house number. */
+const AMBIGUOUS_STREET_TYPES = ['Intrarea', 'Drumul'];
 
 function countLeading(tokens, predicate) {
   const index = tokens.findIndex((token) => !predicate(token));
@@ -53,7 +57,7 @@ function measureQualifiedNoun([noun, second, third], hasHouseNumber) {
 function measureNounWithComplement([noun, second, third]) {
   if (!isLeadingNoun(noun)) return 0;
   if (second?.folded === 'de') return isNameWord(third) ? 3 : 0;
-  return isNameWord(second) ? 2 : 0;
+  return isNameWord(second) && !hasSurnameEnding(second) ? 2 : 0;
 }
 
 /** "Ilie Măcelariu", "C.D. Loga", "Grigore T. Popa". */
@@ -65,41 +69,41 @@ function measureGivenNameAndSurname(tokens) {
 
 /** "Bocskai István". */
 function measureHungarianName([surname, givenName]) {
-  const isHungarian = givenName && isHungarianGivenName(givenName) && !hasSurnameEnding(surname);
-  return isHungarian && isNameWord(surname) && !isMononym(surname) ? 2 : 0;
+  const isHungarian = givenName && isHungarianGivenName(givenName) && hasHungarianSpelling(surname);
+  return isHungarian && isNameWord(surname) ? 2 : 0;
 }
 
 /** "Tomis", or the "1" and "I" of a numbered street that has a house number of its own. */
-function measureSingleWord([word], houseNumber) {
+function measureSingleWord([word], { streetType, houseNumber }) {
   const isOrdinal = word.kind === 'number' || isInitial(word);
-  if (isOrdinal) return houseNumber && houseNumber.number !== Number(word.text) ? 1 : 0;
-  return isNameWord(word) ? 1 : 0;
+  if (!isOrdinal) return isNameWord(word) ? 1 : 0;
+  return streetType === 'Strada' && houseNumber && houseNumber.key !== word.key ? 1 : 0;
 }
 
 /** Measures a name that follows a street type. */
-function measureTypedName(tokens, houseNumber) {
-  const hasHouseNumber = houseNumber !== null;
+function measureTypedName(tokens, phrase) {
+  const hasHouseNumber = phrase.houseNumber !== null;
   const closedLength =
     measureDate(tokens) ||
     measureKnownName(tokens) ||
     measureQualifiedNoun(tokens, hasHouseNumber) ||
     (isLeadingNoun(tokens[0]) ? 0 : measureClosedWord(tokens, hasHouseNumber));
   if (closedLength > 0) return closedLength;
+  if (AMBIGUOUS_STREET_TYPES.includes(phrase.streetType) && !hasHouseNumber) return 0;
   // These shapes do not show where they end, so any word after one casts doubt on all of it.
   const openLength =
     measureNounWithComplement(tokens) ||
     measureGivenNameAndSurname(tokens) ||
     measureHungarianName(tokens) ||
-    measureSingleWord(tokens, houseNumber);
+    measureSingleWord(tokens, phrase);
   return openLength === tokens.length ? openLength : 0;
 }
 
 /** Measures a name without a street type, where only what cannot be a resident's name is kept. */
-function measureUntypedName(tokens) {
+function measureUntypedName(tokens, { houseNumber }) {
   const [word] = tokens;
-  const isStreetWord =
-    isNameWord(word) && (isImpersonalGenitive(word) || word.key === 'principala');
-  return measureDate(tokens) || measureKnownName(tokens) || (isStreetWord ? 1 : 0);
+  if (isNameWord(word) && (isImpersonalGenitive(word) || word.key === 'principala')) return 1;
+  return houseNumber ? measureDate(tokens) || measureKnownName(tokens) : 0;
 }
 
 function formatToken(token, index, tokens) {
@@ -109,23 +113,17 @@ function formatToken(token, index, tokens) {
   return lowercase[0].toUpperCase() + lowercase.slice(1) + (isAbbreviation ? '.' : '');
 }
 
-function extractName({ streetType, tokens, houseNumber }) {
-  const titleCount = countLeading(tokens, (token) => TITLES.has(token.folded));
-  const nameTokens = tokens.slice(titleCount);
-  if (nameTokens.length === 0) return null;
-  const nameLength = streetType
-    ? measureTypedName(nameTokens, houseNumber)
-    : measureUntypedName(nameTokens);
-  if (nameLength === 0) return null;
-  const name = tokens
-    .slice(0, titleCount + nameLength)
-    .map(formatToken)
-    .join(' ');
-  return streetType ? `${streetType} ${name}` : name;
-}
-
 /** Returns the display name of the street in a parse of an address, or null when in doubt. */
-export function extractStreet({ street, phrases }) {
-  const candidates = street ? [street] : phrases.filter((phrase) => phrase.role === 'plain');
-  return candidates.map(extractName).find(Boolean) ?? null;
+export function extractStreet({ street, phrases, houseNumber }) {
+  const phrase = street ?? (houseNumber ? undefined : phrases[0]);
+  if (!['street', 'plain'].includes(phrase?.role)) return null;
+  const { streetType, tokens } = phrase;
+  const titleCount = countLeading(tokens, (token) => TITLES.has(token.folded));
+  if (titleCount === tokens.length) return null;
+  // "Al." may be a resident's initials as well as a street type.
+  const measureName = streetType && streetType !== 'Al.' ? measureTypedName : measureUntypedName;
+  const nameLength = measureName(tokens.slice(titleCount), phrase);
+  if (nameLength === 0) return null;
+  const words = tokens.slice(0, titleCount + nameLength).map(formatToken);
+  return [streetType, ...words].filter(Boolean).join(' ');
 }

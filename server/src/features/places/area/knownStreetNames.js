@@ -19,7 +19,8 @@ const KNOWN_NAMES = `
   Iancu de Hunedoara, Iancu Jianu, Inocențiu Micu Klein, Ioan Slavici, Ion Budai Deleanu,
   Ion Constantin Brătianu, Ion Creangă, Ion Heliade Rădulescu, Ion Ionescu de la Brad,
   Ion Luca Caragiale, Ion Mihalache, Ion Minulescu, Ion Neculce, Iosif Vulcan, Iuliu Maniu,
-  Lascăr Catargiu, Liviu Rebreanu, Lucian Blaga, Marin Preda, Matei Basarab, Matei Corvin,
+  Lascăr Catargiu, Liviu Rebreanu, Lucian Blaga, Maria Rosetti, Maria Tănase,
+  Marin Preda, Matei Basarab, Matei Corvin,
   Mihai Bravu, Mihai Eminescu, Mihai I, Mihai Viteazul, Mihail Kogălniceanu, Mihail Sadoveanu,
   Mircea cel Bătrân, Mircea Eliade, Miron Costin, Neagoe Basarab, Nichita Stănescu,
   Nicolae Bălcescu, Nicolae Grigorescu, Nicolae Iorga, Nicolae Labiș, Nicolae Titulescu,
@@ -31,7 +32,11 @@ const KNOWN_NAMES = `
   Vasile Goldiș, Vasile Lucaciu, Vasile Lupu, Vasile Milea, Vasile Pârvan, Veronica Micle,
   Victor Babeș, Vlad Țepeș`
   .split(',')
-  .map(tokenizeName);
+  .map(tokenizeName)
+  // Official records put the surname first: "Catargiu Lascăr".
+  .flatMap((tokens) =>
+    tokens.length === 2 && !tokens.some(isInitial) ? [tokens, tokens.toReversed()] : [tokens],
+  );
 
 function startsWithName(tokens, nameTokens) {
   return nameTokens.every((nameToken, index) => {

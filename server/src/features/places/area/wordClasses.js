@@ -1,5 +1,5 @@
 /** Classifies the words of a typed street name. Each function takes a token. */
-import { isGivenName } from '../text/givenNames.js';
+import { endsWithGivenName, isGivenName } from '../text/givenNames.js';
 import { splitWords } from '../text/normalize.js';
 import { CONNECTORS, MARKERS } from '../text/vocabulary.js';
 
@@ -17,10 +17,23 @@ const NUMBER_WORDS = new Set(
 
 /** Number words written together, or glued to a name: "douazecisitrei", "cinspe", "teilordoi". */
 const GLUED_NUMBER_WORD =
-  /zece|zeci(?!lor|mal)|suta$|sute|[sz]pe$|teen$|(unu|doi|doua|trei|patru|cinci|sase|sapte|opt|noua)$/;
+  /^(tizen|husz|harminc|negyven|otven|szaz)|zece|zeci(?!lor|mal)|suta$|sute|[sz]pe$|teen$|(unu|doi|doua|trei|patru|cinci|sase|sapte|opt|noua)$/;
+
+/** Only numerals that end no Romanian word: "saturnxiv", but not "felix". */
+const GLUED_ROMAN_NUMERAL = /(x[ivx]{1,4}|iii)$/;
 
 /** Letters after an ending that closes a word: "florilorpopescu", "florilorxii", "uniriibl". */
 const GLUED_AFTER_ENDING = /...([ei]lor|ului|escu).|...(ii|iei)(?!l|t)../;
+
+/** A door detail glued to its letter or Roman numeral: "scb", "blocc", "etiii". */
+const GLUED_DETAIL = /^(bl|sc|ap|et|etaj|corp|nr)([a-z]|[ivx]+)$|(sc[b-d]|scara[a-z]|bloc[a-z]?)$/;
+
+/** The commonest surnames, which in typed text belong to a resident more often than to a street. */
+const COMMON_SURNAME = new RegExp(
+  `^(pop|popa|rusu|dinu|ene|nagy|kiss)$|(${splitWords(`popescu ionescu georgescu dumitrescu
+    constantinescu marinescu stanescu vasilescu stoica stanciu munteanu ciobanu moldovan ungureanu
+    dobre neagu voicu cojocaru rotaru szabo kovacs`).join('|')})$`,
+);
 
 /** Words that never name a street, but describe a home or its residents. */
 const PERSONAL_WORDS = new Set(
@@ -43,10 +56,15 @@ const ADJECTIVES = new Set(
 );
 
 /** Given names that are whole street names, so that a surname after one may be a resident's. */
-const MONONYMS = new Set(splitWords('traian decebal horea horia ovidiu aurelian doina'));
+const MONONYMS = new Set(
+  splitWords('traian decebal horea horia ovidiu aurelian doina carol elisabeta maria pantelimon'),
+);
 
-export function isNumberWord({ folded }) {
-  return NUMBER_WORDS.has(folded) || GLUED_NUMBER_WORD.test(folded) || ROMAN_NUMERAL.test(folded);
+function isNumberWord({ folded }) {
+  return (
+    NUMBER_WORDS.has(folded) ||
+    [GLUED_NUMBER_WORD, ROMAN_NUMERAL, GLUED_ROMAN_NUMERAL].some((pattern) => pattern.test(folded))
+  );
 }
 
 /** Tells whether `token` is one plain word that neither is nor hides a number or a remark. */
@@ -59,6 +77,9 @@ export function isNameWord(token) {
     folded.length <= MAX_WORD_LENGTH &&
     !isNumberWord(token) &&
     !GLUED_AFTER_ENDING.test(folded) &&
+    !GLUED_DETAIL.test(folded) &&
+    !COMMON_SURNAME.test(folded) &&
+    !endsWithGivenName(token) &&
     !MARKERS.has(folded) &&
     !CONNECTORS.has(folded) &&
     !PERSONAL_WORDS.has(folded)
@@ -77,6 +98,10 @@ export function isImpersonalGenitive(token) {
 
 export function hasSurnameEnding({ folded }) {
   return /(escu|anu|iu|ovici)$/.test(folded);
+}
+
+export function hasHungarianSpelling({ text }) {
+  return /[áéíóöőúüűky]|sz|cs|zs|th|fi$/i.test(text);
 }
 
 export function isLeadingNoun({ folded }) {

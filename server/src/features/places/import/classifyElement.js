@@ -8,6 +8,7 @@ import { joinKeys, tokenizeName, toNameKey } from '../text/tokenize.js';
 import { isMinorWord, MARKERS } from '../text/vocabulary.js';
 
 const MAX_NAME_LENGTH = 100;
+const MAX_MEMOIZED_TAG_COUNT = 10_000;
 const MAX_POPULATION = 3_000_000;
 
 const MAJOR_HIGHWAYS = new Set(splitWords('trunk primary secondary'));
@@ -26,6 +27,7 @@ const DEFAULT_POPULATIONS = new Map([
 ]);
 
 const DOOR_MARKERS = ['houseNumber', 'block', 'detail'];
+const TRAILING_HOUSE_NUMBER = /\p{L}{3},? \d{1,3} ?[a-z]?$/iu;
 
 /** Returns a tag's value as one clean line, or null if it cannot be a name. */
 function cleanName(value) {
@@ -60,20 +62,46 @@ function toRoadRows({ type, tags }) {
     : [];
 }
 
-/** A street's name becomes public area text, so "Florilor nr. 5" must not be taken for one. */
+/** A street's name becomes public area text, so "Florilor 5" must not be taken for one. */
 function hasDoorDetails(streetName) {
-  return tokenizeName(streetName).some((token) => DOOR_MARKERS.includes(MARKERS.get(token.folded)));
+  const { tokens } = parseStreetName(streetName);
+  return (
+    tokens.some((token) => DOOR_MARKERS.includes(MARKERS.get(token.folded))) ||
+    (tokens.length > 1 && TRAILING_HOUSE_NUMBER.test(streetName))
+  );
 }
 
+/** Neighbouring houses repeat their tags, and parsing each anew would be most of the import's work. */
+function memoizeTagParser(parseTag) {
+  const results = new Map();
+  return (value) => {
+    if (results.size >= MAX_MEMOIZED_TAG_COUNT) results.clear();
+    if (!results.has(value)) results.set(value, parseTag(value));
+    return results.get(value);
+  };
+}
+
+const parseHouseNumbers = memoizeTagParser(parseHouseNumberTag);
+
+const parseHouseStreet = memoizeTagParser((value) => {
+  const name = cleanName(value);
+  return name && !hasDoorDetails(name) ? describeStreet(name) : null;
+});
+
+const parseLocalityKey = memoizeTagParser((value) => {
+  const name = cleanName(value);
+  return name && toNameKey(name);
+});
+
 function toHouseRows({ tags }) {
-  const name = tags['addr:housenumber'] && cleanName(tags['addr:street'] ?? tags['addr:place']);
-  if (!name || hasDoorDetails(name)) return [];
-  const street = describeStreet(name);
-  const localityName = cleanName(tags['addr:place'] ?? tags['addr:city']);
-  return parseHouseNumberTag(tags['addr:housenumber']).map((houseNumber) => ({
+  const street =
+    tags['addr:housenumber'] && parseHouseStreet(tags['addr:street'] ?? tags['addr:place']);
+  if (!street) return [];
+  const localityKey = parseLocalityKey(tags['addr:place'] ?? tags['addr:city']);
+  return parseHouseNumbers(tags['addr:housenumber']).map((houseNumber) => ({
     ...street,
     ...houseNumber,
-    locality_key: localityName && toNameKey(localityName),
+    locality_key: localityKey,
   }));
 }
 

@@ -39,7 +39,8 @@ function pairWords(typedTokens, nameTokens, corrections) {
 
 function scoreOmittedWord(token) {
   if (isMinorWord(token)) return WEIGHTS.omittedMinorWord;
-  return isGivenName(token) ? WEIGHTS.omittedGivenName : WEIGHTS.omittedWord;
+  const isYear = /^\d{4}$/.test(token.key);
+  return isGivenName(token) || isYear ? WEIGHTS.omittedGivenNameOrYear : WEIGHTS.omittedWord;
 }
 
 function scoreAddedWord(token) {

@@ -10,7 +10,7 @@ export const WEIGHTS = {
   typo: -3,
   // Words that only the street's name, or only the typed text, has.
   omittedMinorWord: -0.1,
-  omittedGivenName: -0.4,
+  omittedGivenNameOrYear: -0.4,
   omittedWord: -1.3,
   addedMinorWord: -0.3,
   addedGivenName: -1.5,
@@ -25,7 +25,9 @@ export const WEIGHTS = {
   // Localities as results.
   wholeLocalityName: 2.5,
   completionOfWholeName: -10,
+  numberedLocality: 0.3,
   localityAsFallback: -30,
+  embeddedLocalityAsFallback: -60,
 };
 
 function measureTownSize({ population }) {

@@ -16,8 +16,10 @@ function formatResult({ street, locality, point, houseLabel }) {
 function toPlaces(results) {
   const placesById = new Map();
   for (const result of sortByScore(results)) {
-    const id = result.street ? `street ${result.street.id}` : `locality ${result.locality.id}`;
-    if (!placesById.has(id)) placesById.set(id, formatResult(result));
+    const place = formatResult(result);
+    const { street, locality = street.locality } = result;
+    const id = place.precision === 'locality' ? `locality ${locality.id}` : `street ${street.id}`;
+    if (!placesById.has(id)) placesById.set(id, place);
     if (placesById.size === MAX_PLACE_COUNT) break;
   }
   return [...placesById.values()];

@@ -6,7 +6,7 @@ import { listSingleEdits } from '../text/typos.js';
 
 const MAX_PARTIAL_SPAN_LENGTH = 4;
 const MAX_CORRECTED_KEY_COUNT = 3;
-const MIN_CORRECTED_PARTIAL_KEY_LENGTH = 6;
+const MIN_CORRECTED_PARTIAL_KEY_LENGTH = 7;
 const MIN_WHOLE_PREFIX_LENGTH = 2;
 const MIN_PARTIAL_PREFIX_LENGTH = 3;
 

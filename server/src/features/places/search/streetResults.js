@@ -27,19 +27,21 @@ function listRequests(parse) {
     ({ role }) => role === 'village' || (role === 'municipality' && mentions.length === 0),
   );
   if (!street || isLocalityUnknown || street.tokens.length > MAX_STREET_WORD_COUNT) return [];
-  const wholeRequest = {
+  const createRequest = (tokens, localityMentions) => ({
     parse,
-    tokens: street.tokens,
-    localityMatches: mentions.length > 0 ? listLocalityMatches(mentions) : null,
-  };
+    tokens,
+    localityMatches: localityMentions.length > 0 ? listLocalityMatches(localityMentions) : null,
+  });
+  // "sat Traian nr. 5" can only be a house of that village, and never a street elsewhere.
+  const wholeRequests = ['street', 'plain'].includes(street.role)
+    ? [createRequest(street.tokens, mentions)]
+    : embeddedMentions
+        .filter((span) => span.isWhole)
+        .map((span) => createRequest(span.tokens, [span]));
   const partialRequests = embeddedMentions
     .filter((span) => !span.remainingTokens.every(isMinorWord))
-    .map((span) => ({
-      parse,
-      tokens: span.remainingTokens,
-      localityMatches: listLocalityMatches([span]),
-    }));
-  return [wholeRequest, ...partialRequests];
+    .map((span) => createRequest(span.remainingTokens, [span]));
+  return [...wholeRequests, ...partialRequests];
 }
 
 function scoreNamedLocality(street, localityMatches, position) {
@@ -75,7 +77,7 @@ function isConclusive({ locality }, { parse, localityMatches }, position) {
   return position === null || isNearLocality(locality, position, NEARBY_KM);
 }
 
-/** Returns the streets that match resolved `parses`, as `{ street, parse, score, isConclusive }`. */
+/** Returns the streets that match resolved `parses`, each with its `parse` and scores. */
 export async function findStreetResults(context, parses, { position, isFuzzy }) {
   const requests = parses.flatMap(listRequests).slice(0, MAX_REQUEST_COUNT);
   if (requests.length === 0) return [];
@@ -91,6 +93,12 @@ export async function findStreetResults(context, parses, { position, isFuzzy }) 
     const locationScore = scoreLocation(street, request, position);
     if (nameScore === null || locationScore === null) return [];
     const score = nameScore + locationScore + scoreHouseNumber(parse, typed, named);
-    return { street, parse, score, isConclusive: isConclusive(street, request, position) };
+    return {
+      street,
+      parse,
+      nameScore,
+      score,
+      isConclusive: isConclusive(street, request, position),
+    };
   });
 }

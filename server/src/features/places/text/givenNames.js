@@ -39,6 +39,11 @@ export function isGivenName(token) {
   return GIVEN_NAME_KEYS.has(token.key);
 }
 
+/** Tells whether a long given name is glued to the end of another word: "saturnioana". */
+export function endsWithGivenName({ key }) {
+  return [...GIVEN_NAME_KEYS].some((name) => name.length >= 5 && key.slice(4).endsWith(name));
+}
+
 /** Hungarian given names follow the surname: "Bartók Béla". */
 export function isHungarianGivenName(token) {
   return HUNGARIAN_NAME_KEYS.has(token.key);

@@ -1,5 +1,8 @@
 const COMMA_BELOW_LETTERS = { ş: 'ș', Ş: 'Ș', ţ: 'ț', Ţ: 'Ț' };
 
+/** Keys are cut to 40 characters, since PostgreSQL refuses very long search terms. */
+const EXCESS_CHARACTERS = /(?<=^.{40}).+/u;
+
 /** Abbreviations and inflections that share one search key. */
 const EXPANSIONS = new Map(
   Object.entries({
@@ -35,7 +38,8 @@ export function foldWord(word) {
   return word
     .toLowerCase()
     .normalize('NFD')
-    .replace(/[^\p{L}\p{N}]/gu, '');
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .replace(EXCESS_CHARACTERS, '');
 }
 
 /** Merges spellings: "sh" and "tz" for ș and ț, doubled letters, and the article in "Viteazul". */

@@ -10,6 +10,7 @@ import { tokenizeName } from './tokenize.js';
 import {
   COMMEMORATED_YEARS,
   CONNECTORS,
+  isInitial,
   MARKERS,
   STREET_TYPES,
   TRAILING_STREET_TYPES,
@@ -42,6 +43,7 @@ class PhraseReader {
       const token = this.tokens[this.index];
       if (token.kind === 'separator') this.readSeparator();
       else if (token.kind === 'number') this.readNumber(token);
+      else if (this.isEntrance(token)) this.readMarker('detail');
       else if (this.isStreetType(token)) this.readStreetType(token);
       else if (this.isMarker(token)) this.readMarker(MARKERS.get(token.folded));
       else if (this.numberOwner && isBlockCode(this.tokens, this.index)) this.readBlock();
@@ -65,7 +67,7 @@ class PhraseReader {
   }
 
   readSeparator() {
-    if (!this.isAfterStreetType()) this.openPhrase = null;
+    this.openPhrase = null;
     this.index += 1;
   }
 
@@ -74,6 +76,17 @@ class PhraseReader {
     this.openPhrase.tokens.push(this.tokens[this.index]);
     this.numberOwner = this.openPhrase;
     this.index += 1;
+  }
+
+  /** "Intrarea" is a type of street, but after a street or before a letter it is the entrance. */
+  isEntrance(token) {
+    if (STREET_TYPES.get(token.folded) !== 'Intrarea' || token.isLast) return false;
+    const followsStreet = this.phrases.some(
+      ({ role, tokens, houseNumber }) => houseNumber || (role === 'street' && tokens.length > 0),
+    );
+    const value = this.tokens[this.index + 1];
+    const precedesLetter = value !== undefined && isInitial(value) && !value.isDotted;
+    return followsStreet || precedesLetter || this.block !== null;
   }
 
   isStreetType(token) {

@@ -1,7 +1,10 @@
 import { cleanText, foldWord, toSearchKey } from './normalize.js';
 
-const CHUNK = /[^\s,;]+/g;
-const E_MAIL_OR_LINK = /@|:\/\/|^www\./i;
+const MAX_TOKEN_COUNT = 120;
+
+const SPACED_AT_SIGN = / ?@ ?/g;
+const CHUNK = /[^\s,;/(]+/g;
+const E_MAIL_OR_LINK = /@|^https?:|^www\./i;
 const PHONE_NUMBER = /(?:\+\d|(?<!\d)0[0237])(?:[ ./()-]{0,2}\d){7,13}/g;
 const GLUED_CAPITAL = /(?<=\p{Ll}{2})(?=\p{Lu})/gu;
 const GLUED_NUMBER_MARKER = /(?<=\p{L}{3})(?=nr[. ]{0,2}\d)/giu;
@@ -18,6 +21,7 @@ function separateGluedWords(text) {
 
 function removeContactDetails(text) {
   return text
+    .replace(SPACED_AT_SIGN, '@')
     .replace(CHUNK, (chunk) => (E_MAIL_OR_LINK.test(chunk) ? ',' : chunk))
     .replace(PHONE_NUMBER, ',');
 }
@@ -48,6 +52,7 @@ export function tokenizeText(text) {
       isLast: end === source.length,
     });
     previousEnd = end;
+    if (tokens.length === MAX_TOKEN_COUNT) break;
   }
   return tokens;
 }
