@@ -1,5 +1,59 @@
-import { Screen } from '../components/common';
+import { ENDED_STATUSES, ROLES } from '@naveta/rules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OrderCard } from '../components/cards/OrderCard';
+import { PagedList, Screen } from '../components/common';
+import { ChoiceChips, EmptyState, SegmentedControl } from '../components/ui';
+import { useSession } from '../context/SessionContext';
+import { useOrderHistory } from '../hooks/useOrderHistory';
+
+const getOrders = (page) => page.orders;
+const renderOrder = ({ item }) => <OrderCard order={item} />;
 
 export default function HistoryScreen() {
-  return <Screen title="History" />;
+  const { t } = useTranslation();
+  const [role, setRole] = useState(useSession().user.activeRole);
+  const [status, setStatus] = useState(null);
+  const query = useOrderHistory({ role, status });
+
+  const roleFilter = (
+    <SegmentedControl
+      onHeader
+      label={t('orders:history.roleFilter')}
+      options={ROLES.map((value) => ({ value, label: t(`common:roles.${value}`) }))}
+      value={role}
+      onChange={setRole}
+    />
+  );
+  const statusFilter = (
+    <ChoiceChips
+      label={t('orders:history.statusFilter')}
+      options={[null, ...ENDED_STATUSES].map((value) => ({
+        value,
+        label: t(`orders:history.statuses.${value ?? 'all'}`),
+      }))}
+      value={status}
+      onChange={setStatus}
+    />
+  );
+  const emptyState = (
+    <EmptyState
+      icon="history"
+      title={t(`orders:history.emptyTitle.${status ?? 'all'}`)}
+      message={t(`orders:history.emptyMessage.${status ? 'filtered' : role}`)}
+    />
+  );
+
+  return (
+    <Screen scroll={false} title={t('orders:history.title')} query={query}>
+      <PagedList
+        query={query}
+        getItems={getOrders}
+        renderItem={renderOrder}
+        headerContent={roleFilter}
+        header={statusFilter}
+        empty={emptyState}
+      />
+    </Screen>
+  );
 }
