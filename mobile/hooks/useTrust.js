@@ -7,13 +7,15 @@ import {
   rateOrder,
   reportOrder,
 } from '../services/api/trust';
+import { playSuccessHaptic } from '../services/device/haptics';
 import { useApiMutation } from './useApiMutation';
+import { useOrderMutation } from './useOrderActions';
 
 const BLOCKS_KEY = ['blocks'];
-const KEYS_AFFECTED_BY_BLOCKS = [BLOCKS_KEY, ['nearby'], ['run'], ['messages']];
+const KEYS_AFFECTED_BY_BLOCKS = [BLOCKS_KEY, ['nearby'], ['messages']];
 
 export function useRateOrder() {
-  return useApiMutation({ request: rateOrder, invalidates: [['orders']] });
+  return useOrderMutation(rateOrder, { onSuccess: playSuccessHaptic });
 }
 
 export function useReportOrder() {

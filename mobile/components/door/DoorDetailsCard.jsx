@@ -1,10 +1,11 @@
 import { DOOR_TEXT_FIELDS, ENDED_STATUSES } from '@naveta/rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCallPhone } from '../../hooks/useCallPhone';
 import { usePickupHoursFormatter } from '../../hooks/usePickupHoursFormatter';
 import { createStyleHook } from '../../styles';
-import { Card, Row, Text } from '../ui';
-import { CallButton, formatPhone } from './CallButton';
+import { formatPhone } from '../../utils/formatPhone';
+import { Button, Card, Row, Text } from '../ui';
 import { IconLine } from './IconLine';
 
 function DoorTiles({ doorDetails }) {
@@ -29,6 +30,7 @@ function DoorTiles({ doorDetails }) {
 /** The private details that lead from the street to the door, while the order is live. */
 export function DoorDetailsCard({ order }) {
   const { t } = useTranslation();
+  const callPhone = useCallPhone();
   const formatPickupHours = usePickupHoursFormatter();
   const { doorDetails, pickupHours, bagsOutside, role } = order;
   const hasDetails = Boolean(doorDetails || pickupHours || bagsOutside);
@@ -49,7 +51,14 @@ export function DoorDetailsCard({ order }) {
           {text}
         </IconLine>
       ))}
-      {Boolean(phone) && role === 'collector' && <CallButton phone={phone} />}
+      {Boolean(phone) && role === 'collector' && (
+        <Button
+          variant="secondary"
+          icon="phone-outline"
+          label={t('door:details.call', { phone: formatPhone(phone) })}
+          onPress={() => callPhone(phone)}
+        />
+      )}
     </Card>
   );
 }

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRateOrder } from '../../hooks/useTrust';
-import { playSuccessHaptic } from '../../services/device/haptics';
 import { ErrorNotice, OnlineButton } from '../common';
 import { Card, Column, Icon, Row, Text, Touchable } from '../ui';
 import { getCounterpartyRole } from './counterparty';
@@ -42,13 +41,10 @@ export function RatingCard({ order }) {
   const [rating, setRating] = useState(0);
   const mutation = useRateOrder();
   if (order.status !== 'completed' || !order.role) return null;
-
-  const givenRating = order.ownRating ?? mutation.data?.ownRating;
-  if (givenRating) return <GivenRating rating={givenRating} />;
+  if (order.ownRating) return <GivenRating rating={order.ownRating} />;
 
   const question = t(`door:rating.question.${getCounterpartyRole(order)}`);
-  const sendRating = () =>
-    mutation.mutate({ orderId: order.id, rating }, { onSuccess: playSuccessHaptic });
+  const sendRating = () => mutation.mutate({ orderId: order.id, rating });
 
   return (
     <Card>
