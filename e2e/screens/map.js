@@ -161,7 +161,7 @@ export const screens = {
   async 'pin-picker'(fixtures) {
     const page = await openForm(fixtures, { addressText: 'Qwzx 12' });
     await clickButton(page, fixtures.t('map:form.submit'));
-    await page.getByText(fixtures.t('map:picker.zoomCloser')).waitFor();
+    await page.getByText(fixtures.t('map:picker.unmatched')).waitFor();
     return page;
   },
 };

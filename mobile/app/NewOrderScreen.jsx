@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, QueryView, Screen } from '../components/common';
 import { OrderForm } from '../components/newOrder/OrderForm';
+import { useOrder } from '../hooks/useOrder';
 import { useOrderDraft } from '../hooks/useOrderDraft';
 import { useSavedAddresses } from '../hooks/useSavedAddresses';
-import { BLANK_ORDER_VALUES, toHomeValues } from '../utils/orderFormValues';
+import { BLANK_ORDER_VALUES, toHomeValues, toRepeatValues } from '../utils/orderFormValues';
 
 /** Opens the form with `prefilledValues`, if any. It asks before they replace a stored draft. */
 function DraftOrPrefilledForm({ prefilledValues }) {
@@ -46,6 +47,13 @@ function PendingScreen({ query }) {
   );
 }
 
+function RepeatedOrderForm({ orderId }) {
+  const query = useOrder(orderId);
+  if (!query.data) return <PendingScreen query={query} />;
+  const isOwnOrder = query.data.role === 'recycler';
+  return <DraftOrPrefilledForm prefilledValues={isOwnOrder ? toRepeatValues(query.data) : null} />;
+}
+
 function SavedAddressForm({ addressId }) {
   const query = useSavedAddresses();
   if (!query.data) return <PendingScreen query={query} />;
@@ -55,7 +63,8 @@ function SavedAddressForm({ addressId }) {
 }
 
 export default function NewOrderScreen({ route }) {
-  const { savedAddressId } = route.params ?? {};
+  const { repeatOrderId, savedAddressId } = route.params ?? {};
+  if (repeatOrderId) return <RepeatedOrderForm key={repeatOrderId} orderId={repeatOrderId} />;
   if (savedAddressId) return <SavedAddressForm key={savedAddressId} addressId={savedAddressId} />;
   return <DraftOrPrefilledForm />;
 }

@@ -2,6 +2,7 @@ import { calculateDistanceKm, roundCoordinate } from '@naveta/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import { useSession } from '../context/SessionContext';
 import { getDevicePosition } from '../services/device/location';
 import { ORIGIN_RECORD } from './useCollectorOrigin';
 import { useUserValue } from './useStoredValue';
@@ -26,37 +27,36 @@ function chooseOrigin({ position, failure }, { origin, city }) {
  * for. Without `canPrompt`, opening the screen shows no permission dialog.
  */
 export function useCollectorLocation({ canPrompt = true } = {}) {
+  const { userStore } = useSession();
   const [origin, setOrigin] = useUserValue(ORIGIN_RECORD);
   const [city, setCity] = useUserValue(CITY_RECORD);
   const [status, setStatus] = useState({ isLocating: true });
   const isFocused = useIsFocused();
-  const requestRef = useRef(null);
+  const isLocatingRef = useRef(false);
   const hasOpenedRef = useRef(false);
 
   /** Resolves with true if the device position became the origin. */
   async function locateDevice({ shouldPrompt }) {
-    const request = getDevicePosition({ profile: 'map', shouldPrompt });
-    requestRef.current = request;
+    isLocatingRef.current = true;
     setStatus(({ failure }) => ({ isLocating: true, failure }));
-    const result = await request;
-    if (requestRef.current !== request) return false;
-    requestRef.current = null;
-    setOrigin(chooseOrigin(result, { origin, city }));
+    const result = await getDevicePosition({ profile: 'map', shouldPrompt });
+    isLocatingRef.current = false;
     setStatus({ isLocating: false, failure: result.failure });
+    // An origin that was set during the wait, such as a chosen city, outranks this answer.
+    if (userStore.getValue(ORIGIN_RECORD) !== origin) return false;
+    setOrigin(chooseOrigin(result, { origin, city }));
     return !result.failure;
   }
 
   /** Updates the device position without a dialog. A city in use stays until the next start. */
   function refreshOrigin() {
-    if (!origin?.cityName && !requestRef.current) locateDevice({ shouldPrompt: false });
+    if (!origin?.cityName && !isLocatingRef.current) locateDevice({ shouldPrompt: false });
   }
 
   function chooseCity({ label, lat, lng }) {
     const chosenCity = { lat, lng, cityName: label.split(',')[0] };
-    requestRef.current = null;
     setCity(chosenCity);
     setOrigin(chosenCity);
-    setStatus({ isLocating: false });
   }
 
   const handleOpen = useEffectEvent(() => {

@@ -1,6 +1,7 @@
 const lightMapColors = {
-  land: '#E3F1E4',
-  builtUp: '#F1F3EE',
+  land: '#D9EEDC',
+  builtUp: '#EEF2EA',
+  cityCenter: '#D8CBA6',
   buildingEdge: '#C9D3CB',
   park: '#CDE9D2',
   water: '#B7DCEB',
@@ -14,12 +15,13 @@ const lightMapColors = {
 };
 
 const darkMapColors = {
-  land: '#18211E',
-  builtUp: '#232A29',
+  land: '#111B17',
+  builtUp: '#181F1F',
+  cityCenter: '#33474F',
   buildingEdge: '#3F4A48',
   park: '#1B3328',
   water: '#14303D',
-  street: '#3A4443',
+  street: '#364140',
   streetEdge: '#1B2221',
   majorStreet: '#58605A',
   majorStreetEdge: '#1B2221',

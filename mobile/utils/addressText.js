@@ -82,7 +82,8 @@ function completeStreet(typedText, place) {
     (token, index) => !matches[index] && !(token.word === 'nr' && matches[index + 1]),
   );
   const [street, ...localityParts] = place.label.split(', ');
-  return [`${street} ${joinTokens(extraTokens)}`.trim(), ...localityParts].join(', ');
+  const separator = DETAIL_KEYWORDS.has(extraTokens[0]?.word) ? ', ' : ' ';
+  return [`${street}${separator}${joinTokens(extraTokens)}`.trim(), ...localityParts].join(', ');
 }
 
 /**

@@ -12,14 +12,14 @@ const HOME_ZOOM = { min: 9, withoutOrders: 12, max: 15 };
 /** Keeps a framed marker clear of the edges and the controls, in points. */
 const FRAME_MARGIN = { width: 80, height: 170 };
 
-const MIN_AREA_MOVE_KM = 1;
+const MIN_AREA_MOVE_KM = 2;
 const MIN_RADIUS_GROWTH = 1.5;
 
 // A detail area is snapped to a grid, so that small movements reuse one query. Its radius has a
 // margin that covers the snapping.
 const DETAIL_RADIUS_MARGIN = 1.25;
 const DETAIL_GRID_DEGREES_PER_KM = 0.002;
-const MIN_DETAIL_RADIUS_KM = 0.5;
+const DETAIL_RADII_KM = [0.5, 1, 1.5, 2, 3, 4, 6, 8, 10, 12, 17, 24, 34];
 
 export function getHomeArea({ lat, lng }) {
   return { lat, lng, radiusKm: DEFAULT_RADIUS_KM };
@@ -61,9 +61,8 @@ export function getDetailArea(area, page, { camera, size }) {
   const loadedRadiusKm = page.orders.at(-1).distanceKm;
   if (offsetKm + viewRadiusKm < loadedRadiusKm || offsetKm > area.radiusKm) return null;
 
-  const neededRadiusKm = Math.max(viewRadiusKm * DETAIL_RADIUS_MARGIN, MIN_DETAIL_RADIUS_KM);
-  const radiusKm = 2 ** Math.ceil(Math.log2(neededRadiusKm));
-  if (radiusKm >= area.radiusKm) return null;
+  const radiusKm = DETAIL_RADII_KM.find((radius) => radius >= viewRadiusKm * DETAIL_RADIUS_MARGIN);
+  if (!radiusKm || radiusKm >= area.radiusKm) return null;
   const gridStep = radiusKm * DETAIL_GRID_DEGREES_PER_KM;
   const snapToGrid = (degrees) => roundCoordinate(Math.round(degrees / gridStep) * gridStep);
   return { lat: snapToGrid(camera.lat), lng: snapToGrid(camera.lng), radiusKm };

@@ -1,7 +1,7 @@
 import Supercluster from 'supercluster';
 import { calculateViewBounds, TILE_SIZE } from './mapCamera';
 
-const CLUSTER_RADIUS_POINTS = 46;
+const CLUSTER_RADIUS_POINTS = 58;
 /** Public coordinates are about 100 m apart, so only orders that share them cluster at this zoom. */
 const MAX_CLUSTER_ZOOM = 17;
 /** Groups just outside the viewport are included, so that a short drag reveals no gap. */

@@ -59,7 +59,7 @@ export function Basemap({ map, colors }) {
       ...(hasStreets ? createStreetLines(view, streets) : createGraticule(view)),
       ...createLabels(view, localities ?? [], streets ?? []),
     ];
-    const attribution = hasStreets ? '© OpenStreetMap contributors, GeoNames' : '© GeoNames';
+    const attribution = hasStreets ? '© OpenStreetMap contributors · GeoNames' : '© GeoNames';
     const group = Leaflet.layerGroup(layers, { attribution }).addTo(map);
     return () => group.remove();
   }, [map, bounds, colors, renderer, localities, streets]);

@@ -3,7 +3,11 @@ import Leaflet from 'leaflet';
 const GRATICULE_STEPS = [
   2, 1, 0.5, 0.2, 0.1, 0.05, 0.02, 0.01, 0.005, 0.002, 0.001, 0.0005, 0.0002,
 ];
-const MAX_GRATICULE_CELL_PIXELS = 130;
+const MAX_GRATICULE_CELL_PIXELS = 90;
+
+/** Translucent discs of these relative radii shade a town towards its centre. */
+const TOWN_BAND_FRACTIONS = [0.7, 0.45, 0.25, 0.1];
+const MIN_TOWN_POPULATION = 10_000;
 
 /** The data has no outlines, so a locality is a disc whose area grows with its population. */
 function estimateRadiusMeters({ population }) {
@@ -11,19 +15,24 @@ function estimateRadiusMeters({ population }) {
 }
 
 export function createLocalityAreas({ colors, renderer }, localities) {
-  const createDiscs = (style) =>
-    localities.map((locality) =>
-      Leaflet.circle(locality, {
-        radius: estimateRadiusMeters(locality),
-        interactive: false,
-        renderer,
-        ...style,
-      }),
-    );
-  // The fills cover the inner outlines, so overlapping discs merge into one shape.
+  const createDisc = (locality, radiusFraction, style) =>
+    Leaflet.circle(locality, {
+      radius: estimateRadiusMeters(locality) * radiusFraction,
+      interactive: false,
+      renderer,
+      ...style,
+    });
+  const outlineStyle = { color: colors.buildingEdge, weight: 2, fill: false };
+  const fillStyle = { fillColor: colors.builtUp, fillOpacity: 1, stroke: false };
+  const centerStyle = { fillColor: colors.cityCenter, fillOpacity: 0.08, stroke: false };
+  const towns = localities.filter(({ population }) => population >= MIN_TOWN_POPULATION);
   return [
-    ...createDiscs({ color: colors.buildingEdge, weight: 2, fill: false }),
-    ...createDiscs({ fillColor: colors.builtUp, fillOpacity: 1, stroke: false }),
+    // The fills cover the inner outlines, so overlapping discs merge into one shape.
+    ...localities.map((locality) => createDisc(locality, 1, outlineStyle)),
+    ...localities.map((locality) => createDisc(locality, 1, fillStyle)),
+    ...towns.flatMap((town) =>
+      TOWN_BAND_FRACTIONS.map((fraction) => createDisc(town, fraction, centerStyle)),
+    ),
   ];
 }
 

@@ -11,11 +11,11 @@ import { BottomSheet } from '../../components/ui';
 import { useCollectorLocation } from '../../hooks/useCollectorLocation';
 import { useOrderSearch } from '../../hooks/useOrderSearch';
 
-function describeResults({ query, parameters: { radiusKm } }, t) {
-  if (!query.data || query.isPlaceholderData) return t('map:results.unknown', { radiusKm });
+function describeResults(query, t) {
+  if (!query.data || query.isPlaceholderData) return t('map:results.unknown');
   const count = query.data.pages.reduce((total, page) => total + page.orders.length, 0);
-  if (query.hasNextPage) return t('map:results.moreThan', { count, radiusKm });
-  return t('map:results.exact', { count, radiusKm });
+  if (query.hasNextPage) return t('map:results.moreThan', { loadedCount: count });
+  return t('map:results.exact', { count });
 }
 
 function OrderSearchScreen({ location }) {
@@ -34,7 +34,7 @@ function OrderSearchScreen({ location }) {
     <Screen
       scroll={false}
       title={t('common:tabs.Map')}
-      subtitle={describeResults(search, t)}
+      subtitle={describeResults(search.query, t)}
       query={{ dataUpdatedAt: isPlaceholderData ? data.updatedAt : dataUpdatedAt }}
     >
       <SearchToolbar

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../context/SessionContext';
 import { createStyleHook, MIN_TOUCH_SIZE } from '../../styles';
 import { Column, Icon, Text, Touchable } from '../ui';
-
-const MAX_FONT_SCALE = 1.4;
+import { MAX_CONTROL_FONT_SCALE } from './MapPill';
 
 /** Shows the available funds, warns if they cannot cover the largest of `orders`, and opens Deposit. */
 export function BalanceBanner({ orders }) {
@@ -13,10 +12,8 @@ export function BalanceBanner({ orders }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const availableBani = calculateAvailable(useSession().user);
-  const costBani = calculateCost(
-    orders.reduce((max, order) => Math.max(max, order.declaredCount), 0),
-  );
-  const neededBani = costBani - availableBani;
+  const largestCount = orders.reduce((max, order) => Math.max(max, order.declaredCount), 0);
+  const neededBani = calculateCost(largestCount) - availableBani;
   const isShort = neededBani > 0;
   const tone = isShort ? 'warning' : undefined;
 
@@ -27,23 +24,18 @@ export function BalanceBanner({ orders }) {
       onPress={() => navigation.navigate('Deposit', isShort ? { neededBani } : undefined)}
       style={[styles.banner, isShort && styles.short]}
     >
-      <Icon
-        name={isShort ? 'alert-outline' : 'wallet-outline'}
-        size={20}
-        color="primary"
-        tone={tone}
-      />
+      {isShort && <Icon name="alert-outline" size={20} tone="warning" />}
       <Column gap="none" style={styles.labels}>
-        <Text variant="label" tone={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="label" tone={tone} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {t('map:balance.available', { availableBani })}
         </Text>
         {isShort && (
-          <Text variant="small" tone={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {t('map:balance.short', { costBani })}
+          <Text variant="small" tone={tone} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+            {t('map:balance.short', { largestCount })}
           </Text>
         )}
       </Column>
-      <Icon name="plus-circle" size={22} color="primary" tone={tone} />
+      {!isShort && <Icon name="plus-circle" size={22} color="primary" />}
     </Touchable>
   );
 }
@@ -55,12 +47,13 @@ const useStyles = createStyleHook(({ colors, tones, shadows, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
     paddingVertical: 6,
     borderRadius: MIN_TOUCH_SIZE / 2,
     backgroundColor: colors.card,
     boxShadow: shadows.medium,
   },
-  short: { backgroundColor: tones.warning.background },
+  short: { paddingLeft: spacing.md, backgroundColor: tones.warning.background },
   labels: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -24,7 +24,7 @@ const CLUSTER_ZOOM_STEP = 2;
 /** Room under the controls for the map provider's logo and credit. */
 const CREDIT_CLEARANCE = 14;
 /** A selected pin is kept at least this many points above the centre, clear of its card. */
-const SELECTION_OFFSET = 60;
+const SELECTION_OFFSET = 80;
 const NO_SELECTION = { orderIds: [], index: 0 };
 
 export function CollectorMap({ location, search }) {
@@ -47,6 +47,7 @@ export function CollectorMap({ location, search }) {
   const selectedOrder = selectedOrders[selectedIndex];
   const { markers, findGroup } = useMapMarkers({ page, viewport, origin, selectedOrder });
   const bounds = calculateViewBounds(camera, size);
+  const proposedArea = map.isFollowing ? null : proposeArea(search.parameters, viewport);
 
   function selectGroup({ lat, orders }) {
     const offsetSize = { width: 0, height: 2 * SELECTION_OFFSET };
@@ -86,10 +87,7 @@ export function CollectorMap({ location, search }) {
         onPress={() => setSelection(NO_SELECTION)}
       />
       <View style={[styles.overlay, styles.inset, { top: padding.top }]}>
-        <MapStatus
-          search={search}
-          proposedArea={map.isFollowing ? null : proposeArea(search.parameters, viewport)}
-        />
+        {!selectedOrder && <MapStatus search={search} proposedArea={proposedArea} />}
       </View>
       <View style={[styles.overlay, { bottom: insets.bottom + CREDIT_CLEARANCE }]}>
         {selectedOrder ? (
@@ -102,7 +100,7 @@ export function CollectorMap({ location, search }) {
           />
         ) : (
           <>
-            <ClaimsStrip />
+            <ClaimsStrip compact />
             <Row gap="sm" align="flex-end" justify="space-between" style={styles.inset}>
               <BalanceBanner orders={page.orders.filter((order) => isInBounds(order, bounds))} />
               <IconButton

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStyleHook } from '../../styles';
 import { ErrorNotice } from '../common';
-import { Button, FadeIn, Notice } from '../ui';
+import { FadeIn, Notice } from '../ui';
+import { MapPill } from './MapPill';
 
 /** Returns the props of an EmptyState or a Notice for a `search` without results. */
 export function describeEmptySearch(search, t) {
@@ -39,9 +40,9 @@ export function MapStatus({ search, proposedArea }) {
   }
   if (isOnline && proposedArea) {
     return (
-      <FadeIn distance={-8} style={[styles.raised, styles.button]}>
-        <Button
-          compact
+      <FadeIn distance={-8} style={styles.button}>
+        <MapPill
+          filled
           icon="magnify"
           label={t('map:searchArea')}
           onPress={() => search.setMovedArea(proposedArea)}
@@ -64,7 +65,7 @@ export function MapStatus({ search, proposedArea }) {
 }
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
-  raised: { borderRadius: 14, boxShadow: shadows.medium },
+  raised: { boxShadow: shadows.medium },
   card: { backgroundColor: colors.card },
   button: { alignSelf: 'center' },
 }));

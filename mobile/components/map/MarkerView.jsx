@@ -50,7 +50,7 @@ function ClusterShape({ label, backgroundColor, content }) {
   return (
     <View style={styles.cluster}>
       <View style={[styles.halo, { backgroundColor }]} />
-      <View style={[styles.outlined, styles.disc, { backgroundColor }]}>
+      <View style={[styles.outlined, styles.disc, styles.clusterDisc]}>
         <MarkerLabel color={content}>{label}</MarkerLabel>
       </View>
     </View>
@@ -71,16 +71,21 @@ const TAG = { Shape: TagShape, anchor: TIP_ANCHOR, icon: BOTTLE_ICON };
 const PIN = { Shape: PinShape, anchor: TIP_ANCHOR };
 const DOT = { Shape: DotShape, anchor: CENTER_ANCHOR };
 const PRIMARY = { fill: 'primary', content: 'onPrimary' };
-const INVERSE = { fill: 'toast', content: 'onToast' };
 
 /** `fill` and `content` are keys of the theme's colours; `tone` replaces `fill`. */
 export const MARKER_KINDS = {
   area: { ...DOT, fill: 'primary', haloSize: 96, zIndex: 1 },
   origin: { ...DOT, tone: 'info', haloSize: 40, zIndex: 1 },
   unaffordable: { ...TAG, fill: 'textSecondary', content: 'card', zIndex: 2 },
-  cluster: { Shape: ClusterShape, anchor: CENTER_ANCHOR, ...INVERSE, zIndex: 3 },
+  cluster: {
+    Shape: ClusterShape,
+    anchor: CENTER_ANCHOR,
+    fill: 'brand',
+    content: 'text',
+    zIndex: 3,
+  },
   order: { ...TAG, ...PRIMARY, zIndex: 4 },
-  returnPoint: { ...PIN, ...INVERSE, icon: 'recycle', zIndex: 4 },
+  returnPoint: { ...PIN, fill: 'toast', content: 'onToast', icon: 'recycle', zIndex: 4 },
   address: { ...PIN, ...PRIMARY, icon: 'home', zIndex: 5 },
   stop: { ...PIN, ...PRIMARY, zIndex: 5 },
   claim: { ...TAG, tone: 'info', content: 'card', icon: 'check-bold', zIndex: 5 },
@@ -113,6 +118,7 @@ const useStyles = createStyleHook(({ colors, radii }) => ({
   disc: { minWidth: 38, minHeight: 38, paddingHorizontal: 5 },
   stem: { width: 3, height: 12, marginTop: -2, borderRadius: 2 },
   cluster: { padding: 5 },
+  clusterDisc: { borderColor: colors.primary, backgroundColor: colors.card },
   halo: { position: 'absolute', inset: 0, borderRadius: radii.pill, opacity: 0.2 },
   dot: { width: 18, height: 18, borderWidth: 3 },
 }));

@@ -15,6 +15,7 @@ const renderOrder = ({ item }) => <NearbyOrderCard order={item} />;
 export function NearbyList({ search }) {
   const { t } = useTranslation();
   const contentPadding = useContentPadding();
+  const { radiusKm } = search.parameters;
   const orders = search.query.data?.pages.flatMap(getOrders) ?? [];
   const header = (
     <>
@@ -22,7 +23,9 @@ export function NearbyList({ search }) {
       <ClaimsStrip style={styles.claims} />
       {orders.length > 0 && (
         <Text role="heading" variant="label" color="textSecondary" style={styles.heading}>
-          {search.isAreaMoved ? t('map:list.byAreaCenter') : t('map:list.byDistance')}
+          {search.isAreaMoved
+            ? t('map:list.byAreaCenter', { radiusKm })
+            : t('map:list.byDistance', { radiusKm })}
         </Text>
       )}
     </>

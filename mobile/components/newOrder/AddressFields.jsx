@@ -1,6 +1,6 @@
 import { parseText, TEXT_FIELDS } from '@naveta/rules';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useAddressEditor } from '../../hooks/useAddressEditor';
 import { TextField } from '../common';
 import { LocationFailureNotice } from '../map/LocationFailureNotice';
@@ -19,11 +19,18 @@ export function AddressFields({ form, picker, onType }) {
   const { t } = useTranslation();
   const editor = useAddressEditor(form);
   const { addressText, pin, device, suggestions } = editor;
-  const lacksHouseNumber = pin && suggestions.length === 0 && !/\d/.test(addressText);
+  const hasNumber = /\d/.test(addressText);
+  const lacksHouseNumber = pin && suggestions.length === 0 && !hasNumber;
 
   function handleChangeText() {
     editor.setIsSuggesting(true);
     onType?.();
+  }
+
+  /** The keyboard hides the pin, so it stays open only while a house number is still to be typed. */
+  function selectSuggestion(place) {
+    if (hasNumber) Keyboard.dismiss();
+    editor.selectSuggestion(place);
   }
 
   function confirmPin(manualPin) {
@@ -54,7 +61,7 @@ export function AddressFields({ form, picker, onType }) {
         onSubmitEditing={() => editor.setIsSuggesting(false)}
         inputStyle={styles.input}
       />
-      <PlaceSuggestions places={suggestions} onSelect={editor.selectSuggestion} />
+      <PlaceSuggestions places={suggestions} onSelect={selectSuggestion} />
       {editor.isUnmatched && (
         <Notice
           icon="map-search-outline"

@@ -62,7 +62,8 @@ export function PinPicker({ pin, onConfirm, onClose }) {
 
   function getDisabledReason() {
     if (!isInRomania(camera)) return getErrorMessage({ code: 'outside_romania' });
-    return camera.zoom < MIN_CONFIRM_ZOOM ? t('map:picker.zoomCloser') : null;
+    if (camera.zoom >= MIN_CONFIRM_ZOOM) return null;
+    return shownPlace ? t('map:picker.zoomCloser') : t('map:picker.unmatched');
   }
 
   const disabledReason = getDisabledReason();

@@ -112,7 +112,7 @@ describe('search', () => {
     await pressButton('Filters');
     await userEvent.press(screen.getByRole('radio', { name: '100+' }));
     await pressButton('Done');
-    await screen.findByText('1 order within 15 km');
+    await screen.findByText('1 open order');
     expect(screen.getByLabelText(FAR_PIN)).toBeOnTheScreen();
     expect(screen.queryByLabelText(NEAR_PIN)).toBeNull();
   });
@@ -141,14 +141,14 @@ describe('balance banner', () => {
     await openMap(createMarket([NEAR_ORDER, FAR_ORDER], { balanceBani: 20_00 }));
     await screen.findByLabelText(FAR_PIN);
     expect(screen.getByTestId('balance-banner')).toHaveTextContent(
-      /20\.00.RON available.*Largest order needs 30\.00.RON/,
+      /20\.00.RON available.*Not enough for 120 bottles/,
     );
   });
 
   test('ignores an order that is out of view', async () => {
     await openMap(createMarket([NEAR_ORDER, FAR_ORDER], { balanceBani: 20_00 }));
     await dragMapTo({ ...BUCHAREST, zoom: 16 });
-    expect(screen.queryByText(/Largest order needs/)).toBeNull();
+    expect(screen.queryByText(/Not enough/)).toBeNull();
   });
 
   test('leaves out reserved funds', async () => {

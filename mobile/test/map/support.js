@@ -70,7 +70,7 @@ export async function signalMapReady() {
 export async function openMap({ backend, user }) {
   const app = await renderApp({ backend, user });
   await signalMapReady();
-  await screen.findByText(/^[\d,]+\+? orders? within/);
+  await screen.findByText(/^[\d,]+\+? open orders?$/);
   return app;
 }
 
