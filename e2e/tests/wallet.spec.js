@@ -105,7 +105,7 @@ test('an order that needs more funds leads to Deposit and back', async ({ server
   const { order } = await createOpenOrder(server, { collector });
   const page = await openApp(collector, { path: `/orders/${order.id}` });
   await expect(getVisibleText(page, '10.00 RON is needed')).toBeVisible();
-  await page.getByRole('button', { name: /deposit|top up|add money/i }).click();
+  await clickButton(page, 'Deposit');
   await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('20.00');
   await answerWalletSheet(page, 'Approve');
   await expect(page.getByRole('button', { name: 'Claim', exact: true })).toBeEnabled();

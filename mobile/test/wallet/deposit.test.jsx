@@ -196,13 +196,13 @@ describe('a deposit for an order', () => {
 
   it('starts with an amount that covers the shortfall after the fee', async () => {
     await renderMoneyScreen('Order', { balanceBani: 5_00, prepare: postOrder });
-    await pressButton(/deposit|top up|add money/i);
+    await pressButton('Deposit');
     expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('97.00');
   });
 
   it('returns to the order, which can then be claimed', async () => {
     await renderMoneyScreen('Order', { balanceBani: 5_00, prepare: postOrder });
-    await pressButton(/deposit|top up|add money/i);
+    await pressButton('Deposit');
     await pressButton(PAY_LABEL);
     await waitFor(() => expect(screen.getByRole('button', { name: 'Claim' })).toBeEnabled());
   });

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { it } from 'node:test';
+import { it, mock } from 'node:test';
 
 import { DAY_MS } from '@naveta/rules';
 import fc from 'fast-check';
@@ -9,6 +9,7 @@ import { assertBooksAgree, runJobsAfter, sendDeposit, startAuditedServer } from 
 
 const RUN_OPTIONS = { seed: 20270108, numRuns: 4, endOnFailure: true };
 const STEP_COUNT = 120;
+const STEP_DURATION_MS = 1000;
 /** Steps that end an order early are rare, so that most orders reach their settlement. */
 const STEP_WEIGHTS = { default: 4, cancel: 1, release: 1, suspendBriefly: 1, reverseDeposit: 1 };
 
@@ -26,6 +27,11 @@ const TOTALS_SQL = `
      WHERE status IN ('claimed', 'picked_up', 'disputed')) AS holds`;
 
 const server = await startAuditedServer();
+
+// The clock moves only when told to, so that a seed plays the same run on any machine.
+let nowMs = Date.now();
+mock.method(server.clock, 'now', () => new Date(nowMs));
+mock.method(server.clock, 'advance', (durationMs) => (nowMs += durationMs));
 
 const stepArbitrary = fc.record({
   name: fc.oneof(
@@ -59,6 +65,7 @@ async function assertMoneyConserved() {
 async function playSteps(steps) {
   const world = await createWorld();
   for (const { name, seed } of steps) {
+    server.clock.advance(STEP_DURATION_MS);
     await STEPS[name](world, seed);
     await assertMoneyConserved();
   }
