@@ -21,6 +21,8 @@ function createProject(platform) {
     testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
     setupFiles: ['<rootDir>/test/support/nativeMocks.js'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+    // Animated clears an immediate from an earlier test. A fake handle would stall Node's own queue.
+    fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };
 }

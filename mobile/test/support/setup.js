@@ -19,6 +19,15 @@ notifyManager.setNotifyFunction((notify) => {
   });
 });
 
+// These library components update themselves from timers, which React reports as a missing act().
+const SELF_UPDATING_COMPONENTS = ['BottomTabView', 'ForwardRef(FlashList)', 'ViewHolderCollection'];
+const logError = globalThis.console.error;
+globalThis.console.error = (message, ...details) => {
+  const isActWarning = String(message).includes('was not wrapped in act');
+  if (!isActWarning || !SELF_UPDATING_COMPONENTS.includes(details[0]))
+    logError(message, ...details);
+};
+
 beforeEach(async () => {
   jest.clearAllMocks();
   await AsyncStorage.clear();
