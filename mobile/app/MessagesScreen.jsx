@@ -5,7 +5,6 @@ import { MessageComposer } from '../components/messages/MessageComposer';
 import { MessageThread } from '../components/messages/MessageThread';
 import { EmptyState, IconButton, Notice } from '../components/ui';
 import { useCallPhone } from '../hooks/useCallPhone';
-import { useFormatters } from '../hooks/useFormatters';
 import { useMarkMessagesRead, useMessages } from '../hooks/useMessages';
 import { useMyOrders } from '../hooks/useMyOrders';
 import { formatPhone } from '../utils/formatPhone';
@@ -27,7 +26,6 @@ function CallButton({ order }) {
 
 function Conversation({ order }) {
   const { t } = useTranslation();
-  const { formatBottles } = useFormatters();
   const query = useMessages(order.id);
   useMarkMessagesRead(order.id, query.data?.messages);
   const counterpartyName = order.counterparty.displayName || t('door:counterparty.unnamed');
@@ -36,8 +34,8 @@ function Conversation({ order }) {
   return (
     <Screen
       scroll={false}
-      title={counterpartyName}
-      subtitle={formatBottles(order.declaredCount)}
+      title={t('door:messages.title')}
+      subtitle={counterpartyName}
       query={query}
       headerRight={<CallButton order={order} />}
       footer={
