@@ -1,8 +1,10 @@
 // The mocks of native modules that jest-expo does not cover, from each library's own Jest support.
 import 'react-native-gesture-handler/jestSetup';
-import { NativeModules } from 'react-native';
+import { NativeModules, UIManager } from 'react-native';
 
 NativeModules.RNMapsAirModule = {};
+// On iOS, react-native-maps renders the children of a Google map only if this view manager exists.
+UIManager.hasViewManagerConfig.mockImplementation((name) => name === 'AIRGoogleMap');
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
