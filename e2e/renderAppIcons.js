@@ -14,8 +14,8 @@ const IMAGE_SIZE = 1024;
 const IMAGES = [
   {
     fileName: 'icon.png',
-    logoScale: 0.7,
-    background: 'linear-gradient(135deg, #12B07B, #047857 60%, #065F46)',
+    logoScale: 0.68,
+    background: 'linear-gradient(135deg, #0A8F66, #047857 45%, #065F46)',
   },
   // Android may mask everything outside the central 61% of an adaptive icon.
   { fileName: 'adaptive-icon.png', logoScale: 0.48, background: 'none' },
@@ -25,8 +25,9 @@ const IMAGES = [
 function createHtml(logo, { logoScale, background }) {
   return `<body style="margin: 0; height: 100vh; display: grid; place-items: center; background: ${background}">
     <svg viewBox="${logo.viewBox}" width="${IMAGE_SIZE * logoScale}">
-      <path d="${logo.caps}" fill="#FFC107" />
-      <path d="${logo.bottles}" fill="#BBF7D0" />
+      <path d="${logo.caps}" fill="#FFFFFF" />
+      <path d="${logo.bottles}" fill="#8BC34A" />
+      <path d="${logo.accentBottle}" fill="#FFC107" />
       <path d="${logo.crate}" fill="#FFFFFF" fill-rule="evenodd" />
     </svg>
   </body>`;

@@ -66,16 +66,16 @@ export default function NavetaApp({
         <KeyboardProvider>
           <ServicesContext value={services}>
             <PreferencesProvider>
-              <ErrorBoundary>
-                <ToastProvider>
-                  <SessionProvider>
+              <ToastProvider>
+                <SessionProvider>
+                  <ErrorBoundary>
                     <Portal.Host>
                       <RootNavigator navigationRef={navigationRef} />
                       {children}
                     </Portal.Host>
-                  </SessionProvider>
-                </ToastProvider>
-              </ErrorBoundary>
+                  </ErrorBoundary>
+                </SessionProvider>
+              </ToastProvider>
             </PreferencesProvider>
           </ServicesContext>
         </KeyboardProvider>

@@ -16,6 +16,9 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 
+/** The stores need a number that rises with each release: version 1.2.3 gives 1002003. */
+const BUILD_NUMBER = version.split('.').reduce((number, part) => number * 1000 + Number(part), 0);
+
 /** Creates the Expo configuration of the app for the Expo project at `projectRoot`. */
 function createExpoConfig({
   projectRoot,
@@ -43,6 +46,7 @@ function createExpoConfig({
     },
     ios: {
       bundleIdentifier: applicationId,
+      buildNumber: String(BUILD_NUMBER),
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -50,6 +54,7 @@ function createExpoConfig({
     },
     android: {
       package: applicationId,
+      versionCode: BUILD_NUMBER,
       // The stored cache holds home addresses.
       allowBackup: false,
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,

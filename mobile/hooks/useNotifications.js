@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useApiClient } from '../context/ServicesContext';
 import { fetchNotifications, markNotificationsRead } from '../services/api/notifications';
+import { keepFirstPages } from '../services/storage/queryCache';
 import { useApiMutation } from './useApiMutation';
 
 const NOTIFICATIONS_KEY = ['notifications'];
-const ACCOUNT_KINDS = ['iban_changed', 'provider_linked'];
+export const ACCOUNT_KINDS = ['iban_changed', 'provider_linked'];
 
-export function useNotifications(options) {
+function useNotificationsQuery(options) {
   const apiClient = useApiClient();
   return useInfiniteQuery({
     queryKey: NOTIFICATIONS_KEY,
@@ -20,10 +21,24 @@ export function useNotifications(options) {
   });
 }
 
+export function useNotifications() {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    // The bell shares this query, and would refetch every page that the list once loaded.
+    return function dropLaterPages() {
+      const { data, dataUpdatedAt } = queryClient.getQueryState(NOTIFICATIONS_KEY) ?? {};
+      queryClient.setQueryData(NOTIFICATIONS_KEY, keepFirstPages(data), {
+        updatedAt: dataUpdatedAt,
+      });
+    };
+  }, [queryClient]);
+  return useNotificationsQuery();
+}
+
 const selectUnreadCount = (data) => data.pages[0].unreadCount;
 
 export function useUnreadCount() {
-  return useNotifications({ select: selectUnreadCount }).data ?? 0;
+  return useNotificationsQuery({ select: selectUnreadCount }).data ?? 0;
 }
 
 function markPageRead(page, id, unreadCount) {

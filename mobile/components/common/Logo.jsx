@@ -6,16 +6,14 @@ import { useAppTheme } from '../../styles';
 /** The Naveta mark: a bottle crate whose handle is a smile. `onHeader` suits the gradient. */
 export function Logo({ size = 48, onHeader = false }) {
   const { colors } = useAppTheme();
+  const crateColor = onHeader ? colors.onHeader : colors.primary;
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox={logoPaths.viewBox}>
-        <Path d={logoPaths.caps} fill={colors.accent} />
-        <Path d={logoPaths.bottles} fill={onHeader ? colors.onHeaderSecondary : colors.lime} />
-        <Path
-          d={logoPaths.crate}
-          fillRule="evenodd"
-          fill={onHeader ? colors.onHeader : colors.primary}
-        />
+        <Path d={logoPaths.caps} fill={crateColor} />
+        <Path d={logoPaths.bottles} fill={colors.lime} />
+        <Path d={logoPaths.accentBottle} fill={colors.accent} />
+        <Path d={logoPaths.crate} fillRule="evenodd" fill={crateColor} />
       </Svg>
     </View>
   );

@@ -1,4 +1,5 @@
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { playTapHaptic } from '../../services/device/haptics';
@@ -7,6 +8,7 @@ import { Icon, Text, Touchable } from '../ui';
 import {
   CENTER_BUTTON_OVERHANG,
   CENTER_BUTTON_SIZE,
+  getTabBarClearance,
   getTabBarOffset,
   TAB_BAR_HEIGHT,
 } from './tabBarLayout';
@@ -61,7 +63,8 @@ function TabButton({ name, isCenter, isSelected, onPress }) {
 /** The floating capsule. `destinations` holds five route names; the middle one is the raised disc. */
 export function FloatingTabBar({ destinations, state, navigation, insets }) {
   const styles = useStyles();
-  const { isDark } = useAppTheme();
+  const { colors, isDark } = useAppTheme();
+  const selectedName = state.routes[state.index].name;
   const sideMargin = useWindowDimensions().width < 360 ? spacing.sm : spacing.lg;
   const position = { right: sideMargin, bottom: getTabBarOffset(insets), left: sideMargin };
 
@@ -71,25 +74,39 @@ export function FloatingTabBar({ destinations, state, navigation, insets }) {
   }
 
   return (
-    <View role="tablist" style={[styles.container, position]}>
-      <View style={styles.capsule}>
-        <BlurView intensity={40} tint={isDark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />
-        <View style={styles.tint} />
-      </View>
-      {destinations.map((name, index) => (
-        <TabButton
-          key={name}
-          name={name}
-          isCenter={index === CENTER_INDEX}
-          isSelected={state.routes[state.index].name === name}
-          onPress={() => openDestination(name, index === CENTER_INDEX)}
+    <>
+      {selectedName !== 'Map' && (
+        <LinearGradient
+          colors={[`${colors.page}00`, colors.page]}
+          locations={[0, 0.6]}
+          style={[styles.contentFade, { height: getTabBarClearance(insets) }]}
         />
-      ))}
-    </View>
+      )}
+      <View role="tablist" style={[styles.container, position]}>
+        <View style={styles.capsule}>
+          <BlurView
+            intensity={40}
+            tint={isDark ? 'dark' : 'light'}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={styles.tint} />
+        </View>
+        {destinations.map((name, index) => (
+          <TabButton
+            key={name}
+            name={name}
+            isCenter={index === CENTER_INDEX}
+            isSelected={name === selectedName}
+            onPress={() => openDestination(name, index === CENTER_INDEX)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
 const useStyles = createStyleHook(({ colors, radii, shadows }) => ({
+  contentFade: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
   container: {
     position: 'absolute',
     height: TAB_BAR_HEIGHT + CENTER_BUTTON_OVERHANG,

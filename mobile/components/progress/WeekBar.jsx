@@ -9,7 +9,7 @@ import { useEntranceProgress } from '../ui/FadeIn';
 
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 104;
-/** Six bars share a 320-point screen. The selected week's figures below them scale fully. */
+/** Six bars share a 320-point screen. The selected week's total below them scales fully. */
 const MAX_LABEL_SCALE = 1.2;
 
 /** One week's bar. `fraction` is its height relative to the tallest bar. */
@@ -51,7 +51,7 @@ export function WeekBar({ week, fraction, isSelected, onPress }) {
           ]}
         />
       </View>
-      <Text {...labelProps}>{formatPattern(startDate, 'd\nMMM')}</Text>
+      <Text {...labelProps}>{formatPattern(startDate, 'd MMM')}</Text>
     </Touchable>
   );
 }

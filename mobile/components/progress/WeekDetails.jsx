@@ -1,17 +1,18 @@
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyleHook } from '../../styles';
 import { Column, Row, Text, ValueRow } from '../ui';
 
-const MIN_DAY_WIDTH = 32;
+/** Seven days share one row on a 320-point screen. */
+const MAX_LABEL_SCALE = 1.3;
 
 function DayCell({ date, bottles }) {
   const { formatBottles, formatNumber, formatPattern } = useFormatters();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+
   const hasBottles = bottles > 0;
   return (
     <Column
@@ -19,13 +20,23 @@ function DayCell({ date, bottles }) {
       role="img"
       aria-label={`${formatPattern(date, 'EEEE')}: ${formatBottles(bottles)}`}
       gap="xs"
-      style={[styles.day, { minWidth: MIN_DAY_WIDTH * fontScale }]}
+      flex
     >
-      <Text variant="small" color="textSecondary" align="center">
+      <Text
+        variant="small"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
         {formatPattern(date, 'EEE')}
       </Text>
       <View style={[styles.count, hasBottles && styles.activeCount]}>
-        <Text variant="smallStrong" color="textSecondary" tone={hasBottles ? 'success' : undefined}>
+        <Text
+          variant="smallStrong"
+          color="textSecondary"
+          tone={hasBottles ? 'success' : undefined}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        >
           {hasBottles ? formatNumber(bottles) : '–'}
         </Text>
       </View>
@@ -59,7 +70,6 @@ export function WeekDetails({ week, isCurrent }) {
 }
 
 const useStyles = createStyleHook(({ colors, tones }) => ({
-  day: { flexGrow: 1 },
   count: {
     alignItems: 'center',
     paddingVertical: 10,

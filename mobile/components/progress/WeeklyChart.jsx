@@ -37,7 +37,13 @@ export function WeeklyChart({ weeks }) {
           onPress={() => setSelectedIndex(Math.min(endIndex + WEEKS_PER_PAGE - 1, currentIndex))}
         />
       </Row>
-      <Row gap="none" role="radiogroup" aria-label={t('progress:chart.title')} style={styles.bars}>
+      <Row
+        gap="none"
+        align="flex-start"
+        role="radiogroup"
+        aria-label={t('progress:chart.title')}
+        style={styles.bars}
+      >
         {weeks.slice(startIndex, endIndex).map((week, offset) => (
           <WeekBar
             key={week.startDay}

@@ -33,7 +33,8 @@ export function createQueryClient() {
   });
 }
 
-function keepFirstPages(data) {
+/** Shortens the data of an infinite query. Other data is returned unchanged. */
+export function keepFirstPages(data) {
   if (!data?.pageParams) return data;
   return {
     pages: data.pages.slice(0, MAX_STORED_PAGES),
