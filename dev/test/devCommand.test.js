@@ -3,16 +3,15 @@ import { test } from 'node:test';
 
 import { hasTable } from '@naveta/server/src/db/migrate.js';
 import { DEVELOPMENT_MARKER_TABLE } from '@naveta/server/src/db/developmentMarker.js';
-import { selectRows } from '@naveta/server/src/db/query.js';
-import { runWithDatabase } from '@naveta/server/src/openDatabase.js';
 import { assertSuccess } from '@naveta/server/test/support/assertions.js';
 import { createHttpClient } from '@naveta/server/test/support/httpClient.js';
 import { startTestServer } from '@naveta/server/test/support/testServer.js';
 
-import { createThrowawayDatabase, getDevelopmentDatabaseUrl } from '../backend/databases.js';
+import { getDevelopmentDatabaseUrl } from '../backend/databases.js';
 import { startHttpServer } from '../backend/httpServer.js';
 import { startNodeProcess } from '../backend/nodeProcess.js';
 import { HOUSEHOLDS, PAST_PICKUPS, TEST_LOGINS } from '../backend/seed/sampleData.js';
+import { createTestDatabase, queryDatabase } from './support/production.js';
 
 function spawnDevCommand(databaseUrl) {
   return startNodeProcess(['dev/backend/main.js', '--no-app'], {
@@ -28,12 +27,6 @@ async function startDevCommand(testContext, databaseUrl) {
   return { ...command, url };
 }
 
-async function createEmptyDatabase(testContext) {
-  const database = await createThrowawayDatabase({ migrate: false });
-  testContext.after(database.drop);
-  return database;
-}
-
 async function signIn(command, email) {
   const anonymous = createHttpClient(command.url);
   assertSuccess(await anonymous.post('/auth/code', { email }));
@@ -43,7 +36,7 @@ async function signIn(command, email) {
 }
 
 test('on a database that does not exist yet', async (testContext) => {
-  const database = await createEmptyDatabase(testContext);
+  const database = await createTestDatabase(testContext, { migrate: false });
   await database.drop();
   const command = await startDevCommand(testContext, database.url);
   const { code, client } = await signIn(command, TEST_LOGINS.collector.email);
@@ -54,10 +47,7 @@ test('on a database that does not exist yet', async (testContext) => {
   });
 
   await testContext.test('the seeded books agree', async () => {
-    const rows = await runWithDatabase(database.url, (context) =>
-      selectRows(context, 'SELECT * FROM operator.ledger_audit'),
-    );
-    assert.deepEqual(rows, []);
+    assert.deepEqual(await queryDatabase(database.url, 'TABLE operator.ledger_audit'), []);
   });
 
   await testContext.test('the inbox shows the sign-in code', async () => {
@@ -75,8 +65,8 @@ test('on a database that does not exist yet', async (testContext) => {
 
   await testContext.test('a second start does not seed again', async (secondContext) => {
     await startDevCommand(secondContext, database.url);
-    const orderCount = await runWithDatabase(database.url, ({ models }) => models.Order.count());
-    assert.equal(orderCount, HOUSEHOLDS.length + PAST_PICKUPS.length);
+    const orders = await queryDatabase(database.url, 'SELECT id FROM orders');
+    assert.equal(orders.length, HOUSEHOLDS.length + PAST_PICKUPS.length);
   });
 });
 
