@@ -47,6 +47,12 @@ function isVariantOf(word, labelWord) {
   );
 }
 
+/** The "B" of "sc. B" or "21 B" belongs to the door, and is not the start of "București". */
+function isDetailValue(word, previousWord) {
+  if (previousWord === 'nr') return false;
+  return DETAIL_KEYWORDS.has(previousWord) || (/^[a-z]$/.test(word) && /\d/.test(previousWord));
+}
+
 /** Returns a predicate that is true for a token which a yet unused word of `label` accounts for. */
 function createLabelMatcher({ label, precision }) {
   const unusedWords = splitWords(label);
@@ -55,8 +61,7 @@ function createLabelMatcher({ label, precision }) {
     isVariantOf(word, labelWord) ||
     (precision === 'house' && labelWord.startsWith(word) && /\d/.test(word));
   return function matchToken(token, previousToken) {
-    // The "B" of "sc. B" is a stair, and not the start of "București".
-    if (previousToken?.word !== 'nr' && DETAIL_KEYWORDS.has(previousToken?.word)) return false;
+    if (previousToken && isDetailValue(token.word, previousToken.word)) return false;
     const index = unusedWords.findIndex((labelWord) => isMatch(token.word, labelWord));
     if (index !== -1) unusedWords.splice(index, 1);
     return index !== -1;

@@ -1,13 +1,18 @@
-import { DECLARED_COUNT_RANGE, parseBottleCount } from '@naveta/rules';
+import { DECLARED_COUNT_RANGE, DOOR_TEXT_FIELDS, parseBottleCount } from '@naveta/rules';
 import { toAddressValues } from './addressPin';
 
 const COUNT_STEP = 5;
+
+// After a reset to null, react-hook-form would keep showing a nested field's first value.
+const BLANK_DOOR_DETAILS = Object.fromEntries(
+  [...DOOR_TEXT_FIELDS, 'phone'].map((name) => [name, '']),
+);
 
 export const BLANK_ORDER_VALUES = {
   declaredCount: '',
   ...toAddressValues(),
   note: '',
-  doorDetails: null,
+  doorDetails: BLANK_DOOR_DETAILS,
   pickupHours: null,
   mostlyGlass: false,
   stairsWithoutLift: false,
@@ -18,7 +23,12 @@ export const BLANK_ORDER_VALUES = {
 /** Returns the form values that belong to the home of a saved address or an earlier order. */
 export function toHomeValues(address) {
   const { doorDetails, pickupHours, stairsWithoutLift } = address;
-  return { ...toAddressValues(address), doorDetails, pickupHours, stairsWithoutLift };
+  return {
+    ...toAddressValues(address),
+    doorDetails: doorDetails ?? BLANK_DOOR_DETAILS,
+    pickupHours,
+    stairsWithoutLift,
+  };
 }
 
 /** `bagsOutside` is not repeated: it described the bags of that day. */
@@ -40,8 +50,15 @@ export function isBlank(value) {
 
 /** Builds the body of POST /orders from validated form `values`. */
 export function buildOrderBody(values, { lat, lng, approximate }) {
-  const { pin, shouldSaveAddress, declaredCount, ...fields } = values;
-  return { ...fields, declaredCount: parseBottleCount(declaredCount).value, lat, lng, approximate };
+  const { pin, shouldSaveAddress, declaredCount, doorDetails, ...fields } = values;
+  return {
+    ...fields,
+    declaredCount: parseBottleCount(declaredCount).value,
+    doorDetails: isBlank(doorDetails) ? null : doorDetails,
+    lat,
+    lng,
+    approximate,
+  };
 }
 
 /** Returns the next multiple of the step in `direction` (1 or -1), within the allowed range. */

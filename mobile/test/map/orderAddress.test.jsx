@@ -125,11 +125,13 @@ describe('"Use my location"', () => {
   });
 
   test('fills a blank address and pins the device position', async () => {
+    const position = { lat: SAMPLE_PLACE.lat + 0.0001, lng: SAMPLE_PLACE.lng };
+    mockDevice({ position });
     const app = await openOrderForm();
     await fillField('Number of bottles', '50');
     await pressButton('Use my location');
     await screen.findByDisplayValue(SAMPLE_PLACE.label);
-    expect(await submitOrder(app)).toMatchObject({ ...BUCHAREST, approximate: false });
+    expect(await submitOrder(app)).toMatchObject({ ...position, approximate: false });
   });
 
   test('keeps a typed address', async () => {
