@@ -1,3 +1,4 @@
+import './browserFontScale';
 import './phoneFrame.css';
 
 export { browserTokenStore as tokenStore } from './browserTokenStore';

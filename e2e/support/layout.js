@@ -3,9 +3,15 @@ import { waitForStableScreen } from './screenStates.js';
 /**
  * Enlarges the text on screen as a phone's text size setting does, within each element's
  * `allowFontScaling` and `maxFontSizeMultiplier`. react-native-web drops those props, so they are
- * read from React's tree. `useWindowDimensions().fontScale` stays 1.
+ * read from React's tree.
  */
 export async function scaleText(page, fontScale) {
+  await page.evaluate((scale) => {
+    globalThis.navetaFontScale = scale;
+    visualViewport.dispatchEvent(new Event('resize'));
+  }, fontScale);
+  await waitForStableScreen(page);
+
   await page.evaluate((scale) => {
     function findInheritedProp(element, propName) {
       const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
