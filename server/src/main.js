@@ -19,11 +19,12 @@ await runCommand(async () => {
   });
   await assertNotDevelopmentDatabase(context);
 
+  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   const listener = await startListener(app, settings);
   const worker = startWorker(context);
   logger.info({ host: settings.HOST, port: listener.port }, 'listening');
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await stopSignal;
   logger.info('shutting down');
   await Promise.all([listener.stop(), worker.stop()]);
   await context.sequelize.close();

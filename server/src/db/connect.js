@@ -12,6 +12,8 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 const TRANSIENT_SQLSTATE = /^(08|25P03|40|53|57)/;
 const AUTHORIZATION_SQLSTATE = /^28/;
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
+/** Time for PostgreSQL's own statement timeout to arrive over a link that works. */
+const ANSWER_MARGIN_MS = 250;
 
 /** True when `error` says that the database is away or overloaded, so that a retry may succeed. */
 export function isTransientDatabaseError(error) {
@@ -33,6 +35,19 @@ function describeConnectionFault(error, databaseUrl) {
   return `Cannot connect to PostgreSQL at ${host} (${code ?? error.message})`;
 }
 
+/**
+ * Closes a connection whose statement gets no answer. After pg's `query_timeout` it stays open,
+ * and each rollback that follows would wait out the timeout again.
+ */
+function closeConnectionsOnTimeout(sequelize, timeoutMs) {
+  const timers = new WeakMap();
+  sequelize.addHook('beforeQuery', (options, query) => {
+    const closeConnection = () => query.connection.end();
+    timers.set(query, setTimeout(closeConnection, timeoutMs + ANSWER_MARGIN_MS));
+  });
+  sequelize.addHook('afterQuery', (options, query) => clearTimeout(timers.get(query)));
+}
+
 /** Connects, or throws a StartupError. With no `timeoutMs`, a statement may run for any time. */
 export async function connectDatabase(databaseUrl, { poolSize = 4, timeoutMs } = {}) {
   const sequelize = new Sequelize(databaseUrl, {
@@ -44,13 +59,14 @@ export async function connectDatabase(databaseUrl, { poolSize = 4, timeoutMs } =
       ssl: !isLoopbackUrl(databaseUrl),
       keepAlive: true,
       connectionTimeoutMillis: timeoutMs ?? 5000,
-      // The server enforces the first limit. The client enforces the second when the link is dead.
       statement_timeout: timeoutMs,
-      query_timeout: timeoutMs,
+      // For the rate limiter, whose statements bypass Sequelize's hooks.
+      query_timeout: timeoutMs && timeoutMs + 2 * ANSWER_MARGIN_MS,
       // Frees the row locks of a process that vanished without closing its connections.
       idle_in_transaction_session_timeout: timeoutMs,
     },
   });
+  if (timeoutMs) closeConnectionsOnTimeout(sequelize, timeoutMs);
   try {
     await sequelize.authenticate();
   } catch (error) {
