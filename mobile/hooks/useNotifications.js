@@ -7,7 +7,12 @@ import { keepFirstPages } from '../services/storage/queryCache';
 import { useApiMutation } from './useApiMutation';
 
 const NOTIFICATIONS_KEY = ['notifications'];
-export const ACCOUNT_KINDS = ['iban_changed', 'provider_linked'];
+export const ACCOUNT_KINDS = [
+  'account_reinstated',
+  'account_suspended',
+  'iban_changed',
+  'provider_linked',
+];
 
 function useNotificationsQuery(options) {
   const apiClient = useApiClient();
