@@ -1,4 +1,5 @@
 export { Divider } from 'react-native-paper';
+export { Avatar } from './Avatar';
 export { BottomSheet } from './BottomSheet';
 export { Button } from './Button';
 export { Card, ListCard } from './Card';
@@ -15,10 +16,12 @@ export { Column, Row } from './Layout';
 export { ListRow } from './ListRow';
 export { Notice } from './Notice';
 export { ProgressBar } from './ProgressBar';
+export { RadioList } from './RadioList';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Skeleton, SkeletonCards } from './Skeleton';
 export { StatGrid, StatTile } from './StatTile';
+export { Stepper } from './Stepper';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { Touchable } from './Touchable';
