@@ -13,14 +13,22 @@ export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 export function startNodeProcess(nodeArguments, settings, { cwd = ROOT_DIRECTORY } = {}) {
   const child = spawn(process.execPath, nodeArguments, { cwd, env: settings });
   let output = '';
+  let isRecording = true;
   for (const stream of [child.stdout, child.stderr]) {
-    stream.setEncoding('utf8').on('data', (chunk) => (output += chunk));
+    stream.setEncoding('utf8').on('data', (chunk) => {
+      if (isRecording) output += chunk;
+    });
   }
   const exited = once(child, 'close').then(([exitCode]) => ({ exitCode, output }));
 
   return {
+    pid: child.pid,
     exited,
     getOutput: () => output,
+    /** Stops recording output, which a long run would pile up in memory. */
+    discardOutput() {
+      isRecording = false;
+    },
     async waitForOutput(pattern) {
       let hasExited = false;
       while (!pattern.test(output)) {
