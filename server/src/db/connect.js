@@ -3,6 +3,7 @@ import { ConnectionError, DatabaseError, Sequelize } from 'sequelize';
 
 import { isLoopbackUrl } from '../config/addresses.js';
 import { StartupError } from '../config/StartupError.js';
+import { preparingDriver } from './preparedStatements.js';
 import './transactions.js';
 
 // COUNT and SUM over integers yield BIGINT, which pg returns as a string. Ours stay below 2^53.
@@ -51,6 +52,7 @@ function closeConnectionsOnTimeout(sequelize, timeoutMs) {
 /** Connects, or throws a StartupError. With no `timeoutMs`, a statement may run for any time. */
 export async function connectDatabase(databaseUrl, { poolSize = 4, timeoutMs } = {}) {
   const sequelize = new Sequelize(databaseUrl, {
+    dialectModule: preparingDriver,
     logging: false,
     define: { underscored: true, timestamps: false },
     pool: { max: poolSize, acquire: timeoutMs ?? 60_000, idle: 60_000 },

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@naveta/rules';
 
+import { markPrepared } from '../db/preparedStatements.js';
 import { selectRow } from '../db/query.js';
 import { generateToken, hashToken } from '../secrets.js';
 
@@ -7,10 +8,10 @@ export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 /** Recording every use would turn each poll into a write. */
 const LAST_USED_RESOLUTION_MS = DAY_MS;
 
-const FIND_CALLER_SQL = `
+const FIND_CALLER_SQL = markPrepared(`
   SELECT users.id, users.language, users.revision, sessions.last_used_at AS "lastUsedAt"
   FROM sessions JOIN users ON users.id = sessions.user_id
-  WHERE sessions.token_hash = $tokenHash AND users.deleted_at IS NULL`;
+  WHERE sessions.token_hash = $tokenHash AND users.deleted_at IS NULL`);
 
 /** Returns a new bearer token. Only its hash is stored. */
 export async function createSession({ models, clock }, userId) {

@@ -1,7 +1,7 @@
 import { EARTH_RADIUS_KM, getLocalTime, roundCoordinate } from '@naveta/rules';
 
 import { selectRows } from '../../db/query.js';
-import { MAP_FILTER_SQL, bindMapFilter } from './mapFilter.js';
+import { buildMapFilter } from './mapFilter.js';
 import { calculateMercatorRange, projectPoint } from './mercator.js';
 
 /** An odd size puts the origin in the middle of a cell, and not on a border. */
@@ -12,14 +12,15 @@ const MAX_CLUSTER_COUNT = 50;
 const CURSOR_MARGIN_KM = 0.0005;
 
 // The distance is Mercator's, scaled at the middle latitude: within 0.5 m of haversine at 50 km.
-const CLUSTERS_SQL = `
+function buildClustersSql(filterSql) {
+  return `
   SELECT cell.* FROM
     generate_series(0, ${GRID_SIZE - 1}) AS column_index,
     generate_series(0, ${GRID_SIZE - 1}) AS row_index,
     LATERAL (
       SELECT count(*), avg(public_lat) AS lat, avg(public_lng) AS lng FROM (
         SELECT public_lat, public_lng FROM orders
-        WHERE ${MAP_FILTER_SQL}
+        WHERE ${filterSql}
           AND map_point <@ box(
             point($west + column_index * $cellSize::float8, $south + row_index * $cellSize),
             point($west + (column_index + 1) * $cellSize, $south + (row_index + 1) * $cellSize)
@@ -30,14 +31,16 @@ const CLUSTERS_SQL = `
       ) AS sample
     ) AS cell
   WHERE cell.count > 0`;
+}
 
 /** Counts, by grid cell, the orders that `listNearbyOrders` would list from `search.cursor` on. */
 export async function listOrderClusters(context, search) {
   const { origin, radiusKm, cursor } = search;
   const center = projectPoint(origin);
   const reach = calculateMercatorRange(origin, radiusKm).max;
-  const cells = await selectRows(context, CLUSTERS_SQL, {
-    ...bindMapFilter(search, getLocalTime(context.clock.now())),
+  const filter = buildMapFilter(search, getLocalTime(context.clock.now()));
+  const cells = await selectRows(context, buildClustersSql(filter.sql), {
+    ...filter.bind,
     ...center,
     lat: origin.lat,
     west: center.x - reach,

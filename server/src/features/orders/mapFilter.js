@@ -2,19 +2,20 @@ import { getWeekHour } from '@naveta/rules';
 
 import { BLOCKED_USER_IDS_SQL } from './blockedUsers.js';
 
-/** The orders that may appear on a user's map. An order with no hours is always available. */
-export const MAP_FILTER_SQL = `
-  status = 'open'
-  AND recycler_id <> $userId
-  AND recycler_id <> ALL(${BLOCKED_USER_IDS_SQL})
-  AND ($minCount::int IS NULL OR declared_count >= $minCount)
-  AND ($maxCount::int IS NULL OR declared_count <= $maxCount)
-  AND ($weekHour::smallint IS NULL OR pickup_hours IS NULL OR $weekHour = ANY(pickup_week_hours))`;
-
-/** The values for MAP_FILTER_SQL. */
-export function bindMapFilter(
-  { userId, minCount = null, maxCount = null, availableNow },
-  localTime,
-) {
-  return { userId, minCount, maxCount, weekHour: availableNow ? getWeekHour(localTime) : null };
+/**
+ * Returns the `sql` condition and `bind` values that select the orders for a user's map. An order
+ * with no hours is always available.
+ */
+export function buildMapFilter({ userId, minCount, availableNow }, localTime) {
+  const conditions = [
+    "status = 'open'",
+    'recycler_id <> $userId',
+    `recycler_id <> ALL(${BLOCKED_USER_IDS_SQL})`,
+  ];
+  if (minCount !== undefined) conditions.push('declared_count >= $minCount::int');
+  if (availableNow) conditions.push('(pickup_hours IS NULL OR $weekHour = ANY(pickup_week_hours))');
+  return {
+    sql: conditions.join(' AND '),
+    bind: { userId, minCount, weekHour: getWeekHour(localTime) },
+  };
 }

@@ -1,8 +1,9 @@
 import { NEARBY_PAGE_SIZE, calculateDistanceKm, getLocalTime, toPublicOrder } from '@naveta/rules';
 
+import { markPrepared } from '../../db/preparedStatements.js';
 import { formatIsoTimeSql, selectRows } from '../../db/query.js';
 import { slicePage } from '../../http/cursor.js';
-import { MAP_FILTER_SQL, bindMapFilter } from './mapFilter.js';
+import { buildMapFilter } from './mapFilter.js';
 import { calculateMercatorRange, projectPoint } from './mercator.js';
 
 /** Rows read beyond the page, since Mercator order differs slightly from true order. */
@@ -11,7 +12,9 @@ const CANDIDATE_GROWTH_FACTOR = 4;
 
 // The radius is tested outside the subquery: inside, it would replace the nearest-first index scan
 // with a scan and sort of the whole circle. The exact coordinates are never read.
-const NEAREST_SQL = `
+function buildNearestSql({ filterSql, hasCursor, limit }) {
+  const cursorSql = hasCursor ? 'AND map_point <-> point($x, $y) >= $minDistance' : '';
+  return markPrepared(`
   SELECT * FROM (
     SELECT id, status, version,
       declared_count AS "declaredCount",
@@ -25,13 +28,13 @@ const NEAREST_SQL = `
       reliable_recycler AS "reliableRecycler",
       map_point <-> point($x, $y) AS "mercatorDistance"
     FROM orders
-    WHERE ${MAP_FILTER_SQL}
-      AND ($minDistance::float8 IS NULL OR map_point <-> point($x, $y) >= $minDistance)
+    WHERE ${filterSql} ${cursorSql}
     ORDER BY map_point <-> point($x, $y)
-    LIMIT $limit
+    LIMIT ${limit}
   ) AS nearest
   WHERE "mercatorDistance" <= $maxDistance
-  ORDER BY "mercatorDistance"`;
+  ORDER BY "mercatorDistance"`);
+}
 
 /** Orders in one rounding cell tie on distance, and are then sorted by their random ids. */
 function compareMatches(first, second) {
@@ -51,15 +54,17 @@ function selectMatches(rows, { origin, radiusKm, cursor }) {
 /** Reads more candidates until no unread order can be among the nearest `matchCount`. */
 async function findNearestMatches(context, search, { localTime, matchCount }) {
   const { origin, radiusKm, cursor } = search;
+  const filter = buildMapFilter(search, localTime);
   const bind = {
-    ...bindMapFilter(search, localTime),
+    ...filter.bind,
     ...projectPoint(origin),
     minDistance: cursor ? calculateMercatorRange(origin, cursor.distanceKm).min : null,
     maxDistance: calculateMercatorRange(origin, radiusKm).max,
   };
 
   for (let limit = matchCount + CANDIDATE_MARGIN; ; limit *= CANDIDATE_GROWTH_FACTOR) {
-    const rows = await selectRows(context, NEAREST_SQL, { ...bind, limit });
+    const sql = buildNearestSql({ filterSql: filter.sql, hasCursor: Boolean(cursor), limit });
+    const rows = await selectRows(context, sql, bind);
     const matches = selectMatches(rows, search);
     if (rows.length < limit) return matches;
     if (matches.length < matchCount) continue;
@@ -71,7 +76,7 @@ async function findNearestMatches(context, search, { localTime, matchCount }) {
 /**
  * A page of other users' open orders, nearest first, in public form.
  *
- * `search` holds `userId`, `origin` and `radiusKm`, and optionally `minCount`, `maxCount`,
+ * `search` holds `userId`, `origin` and `radiusKm`, and optionally `minCount`,
  * `availableNow`, `pageSize` and a decoded `cursor`.
  */
 export async function listNearbyOrders(context, { pageSize = NEARBY_PAGE_SIZE, ...search }) {

@@ -2,6 +2,7 @@
 
 import { RECENT_ORDER_COUNT, toPartyOrder } from '@naveta/rules';
 
+import { markPrepared } from '../../db/preparedStatements.js';
 import { formatIsoTimeSql, selectRows } from '../../db/query.js';
 import { slicePage } from '../../http/cursor.js';
 
@@ -80,7 +81,7 @@ const ONE_ORDER_SQL = buildPartySql(
 );
 
 async function selectPartyOrders(context, sql, bind) {
-  const rows = await selectRows(context, sql, bind);
+  const rows = await selectRows(context, markPrepared(sql), bind);
   return rows.map((row) => toPartyOrder(row, bind.userId));
 }
 
