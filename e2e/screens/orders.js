@@ -48,7 +48,7 @@ async function createHistory(server) {
 const homeScreens = {
   async 'home-empty'({ server, openApp, t }) {
     const page = await openApp(await server.createRecycler());
-    await page.getByText(t('orders:home.empty.title')).waitFor();
+    await page.getByText(t('orders:home.empty')).waitFor();
     return page;
   },
 
@@ -122,8 +122,12 @@ const recyclerScreens = {
 };
 
 const collectorScreens = {
-  async preview(fixtures) {
-    return openOrder(fixtures, 'collector', await createOpenOrder(fixtures.server, DETAILED_ORDER));
+  async preview({ server, openApp, t }) {
+    const page = await openApp((await createOpenOrder(server, DETAILED_ORDER)).collector);
+    await clickButton(page, t('map:views.list.show'));
+    await page.getByTestId('nearby-order').click();
+    await page.getByText(t('orders:preview.terms.title')).waitFor();
+    return page;
   },
 
   async 'preview-low-balance'(fixtures) {

@@ -26,8 +26,10 @@ function OrderContent({ orderId }) {
   const [wasCollector, setWasCollector] = useState(false);
   if (order?.role === 'collector' && !wasCollector) setWasCollector(true);
 
-  const isHeldByOthers = order && !order.role && !canTransition(order, 'claim');
-  if (query.isUnavailable || isHeldByOthers) {
+  if (order && !order.role) {
+    return <OrderPreview order={order} query={query} hasClaimEnded={wasCollector} />;
+  }
+  if (query.isUnavailable) {
     return <UnavailableOrder code={wasCollector ? 'claim_ended' : 'order_not_found'} />;
   }
   if (!order) {
@@ -37,7 +39,6 @@ function OrderContent({ orderId }) {
       </Screen>
     );
   }
-  if (!order.role) return <OrderPreview order={order} query={query} hasClaimEnded={wasCollector} />;
   const PartyView = selectPartyView(order);
   return <PartyView order={order} query={query} />;
 }

@@ -3,6 +3,7 @@ import {
   CONFIRMED_COUNT_RANGE,
   DECLARED_COUNT_RANGE,
   LIVE_STATUSES,
+  RECENT_ORDER_COUNT,
   ROLES,
   RuleError,
   TRANSITIONS,
@@ -27,7 +28,6 @@ import { incrementRevisions, selectPage } from '../store.js';
 import { parseTextField, unwrapField } from '../validation.js';
 import { buildAreaText } from './map.js';
 
-const RECENT_ORDER_COUNT = 3;
 const HISTORY_PAGE_SIZE = 20;
 
 function parseCountField(body, field, range) {

@@ -1,11 +1,13 @@
-import { ENDED_STATUSES, LIVE_STATUSES, RECYCLER_RATE_BANI } from '@naveta/rules';
+import { ENDED_STATUSES, LIVE_STATUSES } from '@naveta/rules';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getAttentionKind } from '../../utils/orderFigures';
 import { OrderCard } from '../cards/OrderCard';
-import { Button, EmptyState, ListCard, ListRow, Section } from '../ui';
+import { ListCard, ListRow, Section } from '../ui';
+import { FirstOrderGuide } from './FirstOrderGuide';
+import { NewOrderButton } from './NewOrderButton';
 
 const RECENT_CARD_COUNT = 2;
 
@@ -43,33 +45,19 @@ export const HomeOrders = memo(function HomeOrders({ orders }) {
   const postedOrders = orders.filter((order) => order.role === 'recycler');
   const activeOrders = listActiveOrders(postedOrders);
   const endedOrders = postedOrders.filter((order) => ENDED_STATUSES.includes(order.status));
-  const newOrderAction = {
-    icon: 'plus',
-    label: t('common:tabs.NewOrder'),
-    onPress: () => navigation.navigate('NewOrder'),
-  };
   const historyAction = {
     label: t('orders:history.title'),
     onPress: () => navigation.navigate('History'),
   };
 
-  if (postedOrders.length === 0) {
-    return (
-      <EmptyState
-        icon="bottle-soda-classic-outline"
-        title={t('orders:home.empty.title')}
-        message={t('orders:home.empty.message', { rateBani: RECYCLER_RATE_BANI })}
-        action={newOrderAction}
-      />
-    );
-  }
+  if (postedOrders.length === 0) return <FirstOrderGuide />;
 
   return (
     <>
       {activeOrders.length > 0 && (
         <Section title={t('orders:home.active')}>{activeOrders.map(renderOrder)}</Section>
       )}
-      <Button {...newOrderAction} />
+      <NewOrderButton />
       {endedOrders.length > 0 && (
         <>
           <PostAgainCard order={endedOrders[0]} />

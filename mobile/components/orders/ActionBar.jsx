@@ -25,5 +25,5 @@ export function ActionBar({ message, error, children }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '36%', maxWidth: '100%' },
 });

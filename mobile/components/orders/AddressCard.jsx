@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStyleHook } from '../../styles';
 import { StaticMap } from '../map/StaticMap';
 import { Card, Chip, Column, IconTile, Row, Text } from '../ui';
@@ -7,6 +8,7 @@ import { Card, Chip, Column, IconTile, Row, Text } from '../ui';
 export function AddressCard({ order }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isOnline = useIsOnline();
   const isAwaitingPickup = order.pickedUpAt === null;
   return (
     <Card>
@@ -29,7 +31,7 @@ export function AddressCard({ order }) {
           <Text>{order.note}</Text>
         </Column>
       )}
-      {isAwaitingPickup && (
+      {isAwaitingPickup && isOnline && (
         <StaticMap
           height={132}
           label={t('orders:address.map')}

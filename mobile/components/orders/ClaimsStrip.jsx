@@ -10,13 +10,15 @@ import { getAttentionKind, getPayableCount } from '../../utils/orderFigures';
 import { STATUS_STYLES } from '../common';
 import { Column, Icon, IconTile, Text, Touchable } from '../ui';
 
-const MAX_FONT_SCALE = 1.4;
+const TEXT_PROPS = { maxFontSizeMultiplier: 1.4 };
+const COMPACT_TEXT_PROPS = { maxFontSizeMultiplier: 1.2, numberOfLines: 1 };
 
-const ClaimTile = memo(function ClaimTile({ order }) {
+const ClaimTile = memo(function ClaimTile({ order, compact }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatBottles } = useFormatters();
+  const textProps = compact ? COMPACT_TEXT_PROPS : TEXT_PROPS;
   const attentionKind = getAttentionKind(order);
   return (
     <Touchable
@@ -26,15 +28,15 @@ const ClaimTile = memo(function ClaimTile({ order }) {
     >
       <IconTile round size={36} {...STATUS_STYLES[order.status]} />
       <Column gap="none" style={styles.labels}>
-        <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="label" {...textProps}>
           {`${t(`common:status.${order.status}`)} · ${formatBottles(getPayableCount(order))}`}
         </Text>
         {attentionKind ? (
-          <Text variant="smallStrong" tone="warning" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="smallStrong" tone="warning" {...textProps}>
             {t(`orders:attention.${attentionKind}`, { count: order.unreadMessageCount })}
           </Text>
         ) : (
-          <Text variant="small" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="small" color="textSecondary" {...textProps}>
             {order.areaText}
           </Text>
         )}
@@ -44,8 +46,11 @@ const ClaimTile = memo(function ClaimTile({ order }) {
   );
 });
 
-/** The collector's unfinished orders in a sideways strip, those still to pick up first. */
-export function ClaimsStrip({ style }) {
+/**
+ * The collector's unfinished orders in a horizontal strip, those still to pick up first.
+ * `compact` truncates the text, for a strip that covers the map.
+ */
+export function ClaimsStrip({ compact = false, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const orders = useMyOrders().data?.orders ?? [];
@@ -63,7 +68,7 @@ export function ClaimsStrip({ style }) {
       contentContainerStyle={styles.content}
     >
       {claims.map((order) => (
-        <ClaimTile key={order.id} order={order} />
+        <ClaimTile key={order.id} order={order} compact={compact} />
       ))}
     </ScrollView>
   );

@@ -22,19 +22,23 @@ export function EndedOrder({ order, query }) {
   const isRecentlyPaid =
     isRecycler && order.status === 'completed' && now - Date.parse(order.endedAt) < DAY_MS;
 
-  const footer = isRecycler && user.activeRole === 'recycler' && (
+  const canPostAgain = isRecycler && user.activeRole === 'recycler';
+
+  const footer = (
     <ActionBar>
-      <Button
-        variant="secondary"
-        label={t('orders:postAgain')}
-        onPress={() => navigation.navigate('NewOrder', { repeatOrderId: order.id })}
-      />
+      {canPostAgain && (
+        <Button
+          variant="secondary"
+          label={t('orders:postAgain')}
+          onPress={() => navigation.navigate('NewOrder', { repeatOrderId: order.id })}
+        />
+      )}
       <Button label={t('common:actions.done')} onPress={navigation.goBack} />
     </ActionBar>
   );
 
   return (
-    <OrderLayout order={order} query={query} footer={footer}>
+    <OrderLayout order={order} query={query} footer={footer} hasHeadline={!isRecentlyPaid}>
       {isRecentlyPaid && (
         <Card>
           <Celebration

@@ -13,7 +13,7 @@ import { useConfirmOrder } from '../../hooks/useOrderActions';
 import { playErrorHaptic, playSuccessHaptic } from '../../services/device/haptics';
 import { ConfirmDialog, OnlineButton, StatusChip } from '../common';
 import { CounterpartyCard } from '../door';
-import { Card, Column, Divider, ListCard, ListRow, Notice, Row, Text, ValueRow } from '../ui';
+import { Button, Card, Column, Divider, Notice, Row, Text, ValueRow } from '../ui';
 import { ActionBar } from './ActionBar';
 import { AddressCard } from './AddressCard';
 import { CountField } from './CountField';
@@ -89,15 +89,17 @@ export function HandoverOrder({ order, query }) {
       <OrderLayout order={order} query={query} footer={footer}>
         <HandoverCard order={order} fieldProps={fieldProps} isLowered={isLowered} />
         {canTransition(order, 'dispute') && (
-          <ListCard>
-            <ListRow
-              icon="alert-circle-outline"
-              tone="warning"
-              title={t('orders:problem.title')}
-              subtitle={t('orders:problem.hint')}
+          <Card>
+            <Text variant="caption" color="textSecondary" align="center">
+              {t('orders:problem.hint')}
+            </Text>
+            <Button
+              compact
+              variant="secondary"
+              label={t('orders:problem.title')}
               onPress={() => setOpenModal('problem')}
             />
-          </ListCard>
+          </Card>
         )}
         <CounterpartyCard order={order} />
         <AddressCard order={order} />

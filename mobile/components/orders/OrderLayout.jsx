@@ -1,4 +1,3 @@
-import { LIVE_STATUSES } from '@naveta/rules';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../common';
 import { SafetyActions } from '../door';
@@ -6,14 +5,14 @@ import { OrderTimeline } from './OrderTimeline';
 import { StatusHeadline } from './StatusHeadline';
 
 /** The frame of a party's order: its status above `children`, and its timeline below them. */
-export function OrderLayout({ order, query, footer, children }) {
+export function OrderLayout({ order, query, footer, hasHeadline = true, children }) {
   const { t } = useTranslation();
   return (
     <Screen
       title={t('orders:title')}
       query={query}
       footer={footer}
-      headerContent={LIVE_STATUSES.includes(order.status) && <StatusHeadline order={order} />}
+      headerContent={hasHeadline && <StatusHeadline order={order} />}
     >
       {children}
       <OrderTimeline order={order} />

@@ -3,6 +3,7 @@ import {
   calculateCost,
   calculateDistanceKm,
   calculateProfit,
+  canTransition,
   CLAIM_TIMEOUT_MS,
   CONTAINER_DEPOSIT_BANI,
   HOUR_MS,
@@ -12,6 +13,7 @@ import { useSession } from '../../context/SessionContext';
 import { isOrderUnavailable, useClaimOrder } from '../../hooks/useClaimOrder';
 import { useCollectorOrigin } from '../../hooks/useCollectorOrigin';
 import { useFormatters } from '../../hooks/useFormatters';
+import { createStyleHook } from '../../styles';
 import { Screen, StatusChip } from '../common';
 import { OrderHints, SafetyActions } from '../door';
 import { IconLine } from '../door/IconLine';
@@ -67,18 +69,21 @@ function PreviewFigures({ order }) {
   );
 }
 
-function AreaCard({ order }) {
+function AreaMap({ order }) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { origin } = useCollectorOrigin();
+  const markers = [{ id: order.id, kind: 'area', lat: order.lat, lng: order.lng }];
+  // A typed city is not where the collector stands.
+  if (origin && !origin.cityName) markers.push({ id: 'origin', kind: 'origin', ...origin });
   return (
-    <Card>
-      <OrderHints order={order} />
-      <StaticMap
-        height={132}
-        maxZoom={15}
-        label={t('orders:preview.map')}
-        markers={[{ id: order.id, kind: 'area', lat: order.lat, lng: order.lng }]}
-      />
-    </Card>
+    <StaticMap
+      height={180}
+      maxZoom={15}
+      label={t('orders:preview.map')}
+      markers={markers}
+      style={styles.map}
+    />
   );
 }
 
@@ -104,6 +109,9 @@ export function OrderPreview({ order, query, hasClaimEnded }) {
   const { t } = useTranslation();
   const claim = useClaimOrder();
   if (isOrderUnavailable(claim.error)) return <UnavailableOrder code={claim.error.code} />;
+  if (!claim.isPending && (query.isUnavailable || !canTransition(order, 'claim'))) {
+    return <UnavailableOrder code={hasClaimEnded ? 'claim_ended' : 'order_not_found'} />;
+  }
   return (
     <Screen
       title={t('orders:title')}
@@ -119,9 +127,14 @@ export function OrderPreview({ order, query, hasClaimEnded }) {
           message={t('orders:unavailable.claim_ended')}
         />
       )}
-      <AreaCard order={order} />
+      <OrderHints order={order} />
+      <AreaMap order={order} />
       <TermsCard order={order} />
       <SafetyActions order={order} />
     </Screen>
   );
 }
+
+const useStyles = createStyleHook(({ colors, radii }) => ({
+  map: { borderRadius: radii.lg, borderWidth: 1, borderColor: colors.border },
+}));

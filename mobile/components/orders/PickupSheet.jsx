@@ -1,6 +1,7 @@
 import { ACTUAL_COUNT_RANGE, calculateSettlement } from '@naveta/rules';
 import { useTranslation } from 'react-i18next';
 import { useCountForm } from '../../hooks/useCountForm';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePickUpOrder } from '../../hooks/useOrderActions';
@@ -29,6 +30,7 @@ function PickupCost({ order, count }) {
 export function PickupSheet({ order, onClose }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isGuarded = useDoubleTapGuard();
   const pickup = usePickUpOrder({ onSuccess: playSuccessHaptic, onError: playErrorHaptic });
   const { count, fieldProps, handleSubmit } = useCountForm(order, {
     defaultCount: order.declaredCount,
@@ -39,6 +41,7 @@ export function PickupSheet({ order, onClose }) {
     <ActionBar error={pickup.error}>
       <Button
         label={t('orders:pickup.submit')}
+        disabled={isGuarded}
         loading={pickup.isPending}
         onPress={handleSubmit((actualCount) => pickup.mutate({ orderId: order.id, actualCount }))}
       />

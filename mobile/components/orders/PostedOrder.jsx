@@ -1,9 +1,12 @@
 import { canTransition } from '@naveta/rules';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { OnlineButton } from '../common';
 import { CounterpartyCard, DoorDetailsCard } from '../door';
-import { Notice } from '../ui';
+import { Button, Notice } from '../ui';
+import { ActionBar } from './ActionBar';
 import { AddressCard } from './AddressCard';
 import { CountTogetherNotice } from './CountTogetherNotice';
 import { CancelDialog, ReleaseRequestDialog } from './OrderDialogs';
@@ -14,6 +17,8 @@ import { QuestionCard } from './QuestionCard';
 /** An open, claimed or disputed order as its recycler sees it. */
 export function PostedOrder({ order, query }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
   // A dialog belongs to one version of the order, so a change of status closes it.
   const [dialog, setDialog] = useState(null);
   const openDialog = (fields) => setDialog({ ...fields, version: order.version });
@@ -25,7 +30,17 @@ export function PostedOrder({ order, query }) {
   const canRequestRelease = isClaimed && !order.releaseRequested;
 
   const footer = canCancel && (
-    <OnlineButton variant="dangerText" label={t('orders:cancel.open')} onPress={openDialog} />
+    <ActionBar message={!isOnline && t('common:offline.actionDisabled')}>
+      <Button
+        variant="dangerText"
+        label={t('orders:cancel.open')}
+        disabled={!isOnline}
+        onPress={openDialog}
+      />
+      {!order.pendingQuestion && (
+        <Button label={t('common:actions.done')} onPress={() => navigation.popToTop()} />
+      )}
+    </ActionBar>
   );
 
   return (

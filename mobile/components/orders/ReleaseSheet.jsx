@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../../context/ToastContext';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useReleaseOrder } from '../../hooks/useOrderActions';
 import { ErrorNotice, OnlineButton } from '../common';
 import { RadioList } from '../door/RadioList';
@@ -12,6 +13,7 @@ export function ReleaseSheet({ order, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useShowToast();
+  const isGuarded = useDoubleTapGuard();
   const [reason, setReason] = useState(null);
   const reservedBani = calculateCost(order.declaredCount);
   const release = useReleaseOrder({
@@ -33,6 +35,7 @@ export function ReleaseSheet({ order, onClose }) {
       <OnlineButton
         variant="danger"
         label={t('orders:release.submit')}
+        disabled={isGuarded}
         loading={release.isPending}
         onPress={() => release.mutate({ orderId: order.id, reason })}
       />

@@ -5,9 +5,15 @@ import { STATUS_STYLES } from '../common';
 import { Icon, Row } from '../ui';
 
 const STEP_ICONS = ['bottle-soda-classic-outline', 'bike', 'shopping-outline', 'wallet-outline'];
-const STEP_INDEXES = { open: 0, claimed: 1, picked_up: 2, disputed: 2 };
+const STEP_INDEXES = {
+  open: 0,
+  claimed: 1,
+  picked_up: 2,
+  disputed: 2,
+  completed: STEP_ICONS.length,
+};
 
-/** Draws how far a live order has come. Screen readers get the same from the timeline. */
+/** Draws how far an order has come. Screen readers get the same from the timeline. */
 export function StepTracker({ status }) {
   const styles = useStyles();
   const currentIndex = STEP_INDEXES[status];

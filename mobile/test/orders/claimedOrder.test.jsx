@@ -7,9 +7,11 @@ import {
   fillField,
   findButton,
   listRequests,
+  POSITION,
   pressButton,
   renderAs,
   renderOrder,
+  setOrigin,
 } from './support';
 
 async function submitPickup(countText) {
@@ -29,7 +31,8 @@ test('a claimed order shows the reserved amount and the advice to count together
 });
 
 test('the strip on the map opens a claim', async () => {
-  await renderAs('collector', createScenario('claimed'));
+  const app = await renderAs('collector', createScenario('claimed'));
+  await setOrigin(app, POSITION);
   await userEvent.press(await screen.findByTestId('claim-tile'));
   expect(await findButton('Picked up')).toBeOnTheScreen();
 });
@@ -64,6 +67,15 @@ test.each(['0', '501', '12,5', '1e2', ''])(
     expect(listRequests(scenario, '/pickup')).toEqual([]);
   },
 );
+
+test('a double tap on "Picked up" does not confirm the sheet that it opens', async () => {
+  const scenario = createScenario('claimed');
+  await renderOrder('collector', scenario);
+  await pressButton('Picked up');
+  await userEvent.press(screen.getByRole('button', { name: 'Confirm pickup' }));
+  await advanceTime(1000);
+  expect(scenario.order.status).toBe('claimed');
+});
 
 test('a pickup plays the success haptic', async () => {
   await renderOrder('collector', createScenario('claimed'));

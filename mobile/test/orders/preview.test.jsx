@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { ORIGIN_RECORD } from '../../hooks/useCollectorOrigin';
+import { POLL_INTERVAL_MS } from '../../hooks/useMyOrders';
 import { advanceTime } from '../support';
 import {
   addOrder,
@@ -13,6 +13,7 @@ import {
   pressButton,
   renderAs,
   renderOrder,
+  setOrigin,
 } from './support';
 
 const NEARBY_KEY = ['nearby', 'test'];
@@ -57,8 +58,7 @@ test('the preview shows the count, the area, the cost and the estimated profit',
 
 test("the distance is measured from the collector's origin", async () => {
   const app = await renderOrder('collector', createScenario('open'));
-  const origin = { lat: 44.454, lng: 26.102, cityName: 'București' };
-  await act(() => app.getSession().userStore.setValue(ORIGIN_RECORD, origin));
+  await setOrigin(app, { lat: 44.454, lng: 26.102 });
   expect(await screen.findByText(/^2 km/)).toBeOnTheScreen();
 });
 
@@ -131,6 +131,20 @@ test('a lost claim shows "Order already taken" and removes the pin', async () =>
 
   expect(await screen.findByText('Order already taken')).toBeOnTheScreen();
   expect(app.listPins()).toEqual([]);
+});
+
+test('"Order already taken" stays on screen after the order is refetched', async () => {
+  const scenario = createScenario('open');
+  await renderOrder('collector', scenario);
+  await findButton('Claim');
+  await advanceTime(100);
+  claimAsAnotherCollector(scenario);
+  await pressButton('Claim');
+
+  scenario.backend.addFunds(scenario.collector, 1_00);
+  await advanceTime(POLL_INTERVAL_MS + 100);
+
+  expect(screen.getByText('Order already taken')).toBeOnTheScreen();
 });
 
 test('opening an order that has left the map says so and removes the pin', async () => {

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { ORIGIN_RECORD } from '../../hooks/useCollectorOrigin';
 import { createFakeBackend, renderApp } from '../support';
 
 export const ADDRESS_TEXT = 'Strada Teiului 17, București';
@@ -55,6 +56,11 @@ export function renderAs(role, scenario, options) {
 export function renderOrder(role, scenario, options) {
   const params = { orderId: scenario.order.id };
   return renderAs(role, scenario, { route: 'Order', params, ...options });
+}
+
+export function setOrigin(app, point) {
+  const origin = { ...point, cityName: 'București' };
+  return act(() => app.getSession().userStore.setValue(ORIGIN_RECORD, origin));
 }
 
 export function findButton(name) {
