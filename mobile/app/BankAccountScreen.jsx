@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ProfileForm } from '../components/account/ProfileForm';
 import { OnlineButton, TextField } from '../components/common';
-import { Card, Notice } from '../components/ui';
+import { Notice } from '../components/ui';
 import { IbanField } from '../components/wallet/IbanField';
 import { useSession } from '../context/SessionContext';
 import { useUpdateUser } from '../hooks/useUpdateUser';
@@ -30,22 +30,20 @@ export default function BankAccountScreen() {
       mutation={update}
       onSubmit={submitAccount}
     >
-      <Card>
-        <IbanField control={control} name="iban" />
-        <TextField
-          control={control}
-          name="holderName"
-          icon="account-outline"
-          label={t('account:bank.holder')}
-          hint={t('account:bank.holderHint')}
-          parse={parseHolderName}
-          autoCapitalize="words"
-          autoComplete="name"
-          autoCorrect={false}
-          returnKeyType="done"
-          onSubmitEditing={submitAccount}
-        />
-      </Card>
+      <IbanField control={control} name="iban" />
+      <TextField
+        control={control}
+        name="holderName"
+        label={t('account:bank.holder')}
+        hint={t('account:bank.holderHint')}
+        parse={parseHolderName}
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={submitAccount}
+      />
+
       <Notice icon="shield-check-outline" message={t('account:bank.notice')} />
       {user.iban && (
         <OnlineButton

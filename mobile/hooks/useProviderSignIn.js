@@ -1,6 +1,5 @@
 import { SIGN_IN_REDIRECT_URL } from '@naveta/rules';
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { parse as parseUrl } from 'expo-linking';
+import { useLinkTo, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { startProviderSignIn } from '../services/api/auth';
@@ -21,6 +20,7 @@ const needsEmailCode = (error) => error?.code === 'email_confirmation_required';
  */
 export function useProviderSignIn() {
   const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const { providerCode, error: redirectError } = useRoute().params ?? {};
   const { signInBrowser } = useServices();
   const [flow, setFlow] = useDeviceValue(PROVIDER_FLOW_RECORD);
@@ -33,7 +33,8 @@ export function useProviderSignIn() {
       return signInBrowser.openSession(authorizationUrl, SIGN_IN_REDIRECT_URL);
     },
     onSuccess(url) {
-      navigation.replaceParams(url ? parseUrl(url).queryParams : { error: 'cancelled' });
+      if (url) linkTo(url.replace('naveta://', '/'));
+      else navigation.replaceParams({ error: 'cancelled' });
     },
   });
   const codeRequest = useRequestCode();

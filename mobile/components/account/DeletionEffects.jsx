@@ -6,7 +6,11 @@ const ERASED_ITEM_ICONS = {
   addresses: 'map-marker-outline',
   messages: 'message-outline',
 };
-const KEPT_ITEM_ICONS = { ledger: 'book-open-outline', withdrawals: 'bank-outline' };
+const KEPT_ITEM_ICONS = {
+  ledger: 'book-open-outline',
+  withdrawals: 'bank-outline',
+  reports: 'flag-outline',
+};
 
 function EffectList({ title, tone, itemIcons }) {
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import { createStyleHook } from '../../styles';
 import { OnlineButton } from '../common';
 import { Card, Chip, Column, Row, Text } from '../ui';
 import { Avatar } from './Avatar';
+import { ProfileFigures } from './ProfileFigures';
 import { ROLE_STYLES } from './RoleCard';
 import { RoleSwitchError } from './RoleSwitchError';
 
@@ -26,13 +27,14 @@ export function ProfileCard() {
             <Text variant="title" maxFontSizeMultiplier={1.4}>
               {user.displayName}
             </Text>
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
               {user.email}
             </Text>
           </View>
           <Chip {...ROLE_STYLES[user.activeRole]} label={t(`common:roles.${user.activeRole}`)} />
         </Column>
       </Row>
+      <ProfileFigures role={user.activeRole} />
       <RoleSwitchError mutation={roleSwitch} />
       <OnlineButton
         icon="swap-horizontal"

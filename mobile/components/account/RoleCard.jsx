@@ -7,11 +7,12 @@ import {
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { createStyleHook, useAppTheme } from '../../styles';
-import { Card, Chip, Column, Icon, IconTile, Row, Text } from '../ui';
+import { Card, Chip, Column, Icon, Row, Text } from '../ui';
+import { RoleArtwork } from './RoleArtwork';
 
 export const ROLE_STYLES = {
-  recycler: { icon: 'home-heart', tone: 'success' },
-  collector: { icon: 'bicycle-basket', tone: 'info' },
+  recycler: { icon: 'home-outline', tone: 'success' },
+  collector: { icon: 'bike', tone: 'info' },
 };
 
 const BOTTLE_RATES = {
@@ -25,7 +26,7 @@ export function RoleCard({ role, isActive, loading, disabled, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tones } = useAppTheme();
-  const { icon, tone } = ROLE_STYLES[role];
+  const { tone } = ROLE_STYLES[role];
   return (
     <Card
       aria-busy={loading}
@@ -34,10 +35,10 @@ export function RoleCard({ role, isActive, loading, disabled, onPress }) {
       style={isActive && styles.active}
     >
       <Row>
-        <IconTile icon={icon} tone={tone} size={60} />
+        <RoleArtwork role={role} />
         <Column flex gap="none">
           <Row wrap gap="xs" justify="space-between">
-            <Text variant="title" maxFontSizeMultiplier={1.5}>
+            <Text variant="title" maxFontSizeMultiplier={1.3}>
               {t(`common:roles.${role}`)}
             </Text>
             {isActive && <Chip tone="success" icon="check" label={t('account:roles.current')} />}

@@ -51,7 +51,7 @@ export function WelcomeHero() {
           onPress={() => navigation.navigate('Help')}
         />
       </Row>
-      <Column gap="sm" justify="center" style={styles.pitch}>
+      <Column gap="sm" style={styles.pitch}>
         <OfflineBanner />
         <Text
           role="heading"
@@ -61,7 +61,7 @@ export function WelcomeHero() {
         >
           {t('account:welcome.headline')}
         </Text>
-        <Text color="onHeaderSecondary">
+        <Text color="onHeaderSecondary" maxFontSizeMultiplier={1.6}>
           {t('account:welcome.pitch', {
             rewardBani: calculateReward(1),
             profitBani: calculateProfit(1),
@@ -76,7 +76,7 @@ export function WelcomeHero() {
 const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
   hero: { flexGrow: 1 },
   topBar: { paddingTop: spacing.md, paddingLeft: 20, paddingRight: spacing.lg },
-  pitch: { flexGrow: 1, paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
+  pitch: { paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
   languageSwitch: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

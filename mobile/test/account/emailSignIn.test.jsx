@@ -63,7 +63,7 @@ describe('Welcome', () => {
 describe('Code', () => {
   test('takes a new user through the name and the role to Home', async () => {
     const app = await openCodeScreen();
-    await userEvent.type(screen.getByLabelText('Sign-in code'), SIGN_IN_CODE);
+    await pasteText('Sign-in code', SIGN_IN_CODE);
     await pasteText('Display name', ' Ana ');
     await pressButton('Continue');
     await pressButton(/Recycler/);

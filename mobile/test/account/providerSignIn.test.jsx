@@ -38,6 +38,13 @@ test('the code is redeemed once, with the verifier of the challenge', async () =
   expect(listRequests(backend, START_ROUTE)).toMatchObject([{ body: { codeChallenge } }]);
 });
 
+test('a fragment that the provider left on the redirect is not part of the code', async () => {
+  const { app, backend } = await renderWelcome([`${SUCCESS_URL}#`]);
+  await pressButton('Continue with Google');
+  await waitForRoute(app, 'Home');
+  expect(listRequests(backend, 'POST /auth/session')[0].body.providerCode).toBe('one-time-code');
+});
+
 test.each([
   [null, 'Sign-in was cancelled.'],
   ['naveta://welcome?error=cancelled', 'Sign-in was cancelled.'],

@@ -1,5 +1,5 @@
 import { RuleError } from '@naveta/rules';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createFakeBackend, renderApp } from '../support';
 
 export async function pressButton(name) {
@@ -12,7 +12,8 @@ export async function pressLastButton(name) {
 }
 
 export async function pasteText(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
 }
 
 export function waitForRoute(app, routeName) {
