@@ -1,6 +1,6 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../components/account/Avatar';
+import { RingedAvatar } from '../components/account/RingedAvatar';
 import { DisplayNameField, parseDisplayName } from '../components/account/DisplayNameField';
 import { ErrorNotice, OnlineButton, Screen } from '../components/common';
 import { Button, Card, Column, Text } from '../components/ui';
@@ -33,7 +33,7 @@ export default function DisplayNameScreen() {
     >
       <Card>
         <Column gap="sm" align="center">
-          <Avatar name={typedName} />
+          <RingedAvatar name={typedName} />
           <Text role="heading" variant="heading" align="center">
             {t('account:displayName.question')}
           </Text>

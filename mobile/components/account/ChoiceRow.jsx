@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { BottomSheet, Icon, ListCard, ListRow } from '../ui';
+import { BottomSheet, ListRow, RadioList } from '../ui';
 
 /** A menu row that shows the selected one of `options`, each `{ value, label }`, and opens a sheet. */
 export function ChoiceRow({ icon, tone, title, options, value, onChange }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function selectOption(option) {
+  function selectValue(nextValue) {
     setIsSheetOpen(false);
-    onChange(option.value);
+    onChange(nextValue);
   }
 
   return (
@@ -20,24 +20,7 @@ export function ChoiceRow({ icon, tone, title, options, value, onChange }) {
         onPress={() => setIsSheetOpen(true)}
       />
       <BottomSheet visible={isSheetOpen} title={title} onClose={() => setIsSheetOpen(false)}>
-        <ListCard role="radiogroup" aria-label={title}>
-          {options.map((option) => (
-            <ListRow
-              key={option.value}
-              role="radio"
-              aria-checked={option.value === value}
-              title={option.label}
-              trailing={
-                option.value === value ? (
-                  <Icon name="radiobox-marked" color="primary" />
-                ) : (
-                  <Icon name="radiobox-blank" />
-                )
-              }
-              onPress={() => selectOption(option)}
-            />
-          ))}
-        </ListCard>
+        <RadioList hideLabel label={title} options={options} value={value} onChange={selectValue} />
       </BottomSheet>
     </>
   );

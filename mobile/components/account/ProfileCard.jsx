@@ -5,7 +5,7 @@ import { useUpdateUser } from '../../hooks/useUpdateUser';
 import { createStyleHook } from '../../styles';
 import { OnlineButton } from '../common';
 import { Card, Chip, Column, Row, Text } from '../ui';
-import { Avatar } from './Avatar';
+import { RingedAvatar } from './RingedAvatar';
 import { ProfileFigures } from './ProfileFigures';
 import { ROLE_STYLES } from './RoleCard';
 import { RoleSwitchError } from './RoleSwitchError';
@@ -21,7 +21,7 @@ export function ProfileCard() {
       <View style={[styles.circle, styles.largeCircle]} />
       <View style={[styles.circle, styles.smallCircle]} />
       <Row>
-        <Avatar name={user.displayName} />
+        <RingedAvatar name={user.displayName} />
         <Column flex gap="xs">
           <View>
             <Text variant="title" maxFontSizeMultiplier={1.4}>

@@ -1,14 +1,15 @@
 import { RuleError } from '@naveta/rules';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeBackend, renderApp } from '../support';
 
 export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 /** Presses the dialog's button where the screen behind it has one of the same name. */
 export async function pressLastButton(name) {
-  await userEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
 }
 
 export async function pasteText(label, text) {
