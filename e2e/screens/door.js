@@ -98,7 +98,7 @@ export const screens = {
     return page;
   },
 
-  async 'report-sheet'({ server, openApp, t }) {
+  async report({ server, openApp, t }) {
     const { recycler, order } = await createClaimedOrder(server);
     const page = await openApp(recycler, { path: `/orders/${order.id}` });
     await page.getByRole('button', { name: t('door:report.title.collector') }).click();
@@ -108,7 +108,7 @@ export const screens = {
   },
 
   async 'report-sent'(fixtures) {
-    const page = await screens['report-sheet'](fixtures);
+    const page = await screens.report(fixtures);
     await page.getByRole('button', { name: fixtures.t('door:report.send') }).click();
     await page.getByText(fixtures.t('door:report.sentTitle')).waitFor();
     return page;

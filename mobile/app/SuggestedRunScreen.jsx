@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorNotice, OnlineButton, QueryView, Screen } from '../components/common';
 import { NoSuggestion } from '../components/run/NoSuggestion';
 import { RunItinerary } from '../components/run/RunItinerary';
+import { RunMap } from '../components/run/RunMap';
 import { RunSummary } from '../components/run/RunSummary';
 import { SuggestedStop } from '../components/run/SuggestedStop';
 import { Button, Notice, Text } from '../components/ui';
@@ -104,6 +105,7 @@ function Suggestion({ search, onSkip, onRestart }) {
           emptyReason && <NoSuggestion reason={emptyReason} onRetry={onRestart} />
         }
       </QueryView>
+      {hasPlan && <RunMap plan={plan} />}
       {hasPlan && <RunItinerary plan={plan} renderStop={renderStop} />}
     </Screen>
   );
@@ -112,8 +114,9 @@ function Suggestion({ search, onSkip, onRestart }) {
 export default function SuggestedRunScreen() {
   const { t } = useTranslation();
   const { origin: currentOrigin } = useCollectorOrigin();
-  // Fixed on opening, so that a late position cannot swap the orders under the Claim button.
-  const [origin] = useState(currentOrigin);
+  // The first known origin stays, so that a later one cannot swap the orders under the Claim button.
+  const [origin, setOrigin] = useState(currentOrigin);
+  if (!origin && currentOrigin) setOrigin(currentOrigin);
   const [{ attemptNumber, skippedIds }, setAttempt] = useState({
     attemptNumber: 1,
     skippedIds: [],

@@ -11,12 +11,18 @@ import { useIsOnline } from './useIsOnline';
 const getMessagesKey = (orderId) => ['messages', orderId];
 
 /** Returns the query of `{ messages, canSend }`. */
-export function useMessages(orderId) {
+export function useMessages(orderId, { enabled = true } = {}) {
   const apiClient = useApiClient();
   return useQuery({
     queryKey: getMessagesKey(orderId),
     queryFn: ({ signal }) => fetchMessages(apiClient, { orderId, signal }),
+    enabled,
   });
+}
+
+/** Loads unread messages while there is signal, so that they can still be opened without it. */
+export function usePrefetchUnreadMessages(order) {
+  useMessages(order.id, { enabled: order.unreadMessageCount > 0 });
 }
 
 function appendMessage(thread, message) {

@@ -7,6 +7,7 @@ import { ClaimedStop } from '../../components/run/ClaimedStop';
 import { ReturnPointCard } from '../../components/run/ReturnPointCard';
 import { RunInvitation } from '../../components/run/RunInvitation';
 import { RunItinerary } from '../../components/run/RunItinerary';
+import { RunMap } from '../../components/run/RunMap';
 import { RunSummary } from '../../components/run/RunSummary';
 import { Section } from '../../components/ui';
 import { useCollectorLocation } from '../../hooks/useCollectorLocation';
@@ -41,6 +42,7 @@ function ActiveRun({ plan }) {
           onPress={() => navigation.navigate('SuggestedRun')}
         />
       )}
+      <RunMap plan={plan} />
     </>
   );
 }

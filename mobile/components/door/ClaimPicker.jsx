@@ -4,11 +4,6 @@ import { RadioList } from './RadioList';
 
 const MAX_LISTED_CLAIMS = 5;
 
-/** The latest claim of a recycler's order. A collector has only one person to name. */
-export function getDefaultClaimNumber(order) {
-  return order.role === 'recycler' ? listClaims(order)[0].claimNumber : undefined;
-}
-
 /** Lets a recycler say which collector they mean, if the order has had several. */
 export function ClaimPicker({ order, value, onChange }) {
   const { t } = useTranslation();

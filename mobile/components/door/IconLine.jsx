@@ -3,7 +3,7 @@ import { Icon, Row, Text } from '../ui';
 /** One fact, led by its icon. */
 export function IconLine({ icon, tone, variant = 'caption', color = 'textSecondary', children }) {
   return (
-    <Row gap="sm" align="flex-start">
+    <Row gap="sm">
       <Icon name={icon} size={20} tone={tone} />
       <Text flex variant={variant} color={color} tone={tone}>
         {children}

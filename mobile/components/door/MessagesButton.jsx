@@ -1,12 +1,14 @@
 import { HELD_STATUSES } from '@naveta/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { usePrefetchUnreadMessages } from '../../hooks/useMessages';
 import { IconButton } from '../ui';
 
 /** A header button that opens an order's messages, and keeps their unread count in view. */
 export function MessagesButton({ order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  usePrefetchUnreadMessages(order);
   const count = order.unreadMessageCount;
   if (!order.role || !HELD_STATUSES.includes(order.status)) return null;
   return (

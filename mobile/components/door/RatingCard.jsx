@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRateOrder } from '../../hooks/useTrust';
 import { ErrorNotice, OnlineButton } from '../common';
-import { Card, Column, Icon, Row, Text, Touchable } from '../ui';
+import { BottomSheet, Card, Column, Icon, Row, Text, Touchable } from '../ui';
 import { getCounterpartyRole } from './counterparty';
 
 const RATINGS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);
@@ -35,7 +35,27 @@ function GivenRating({ rating }) {
   );
 }
 
-/** Asks a party to rate a completed order. A rating is final, so it takes a second tap to send. */
+function StarPicker({ label, rating, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Row role="radiogroup" aria-label={label} gap="none" justify="center">
+      {RATINGS.map((value) => (
+        <Touchable
+          key={value}
+          role="radio"
+          aria-label={t('door:rating.stars', { count: value })}
+          aria-checked={value === rating}
+          onPress={() => onChange(value)}
+          style={styles.star}
+        >
+          <Star isFilled={value <= rating} size={40} />
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+/** Asks a party to rate a completed order. A rating is final, so a sheet confirms it. */
 export function RatingCard({ order }) {
   const { t } = useTranslation();
   const [rating, setRating] = useState(0);
@@ -44,40 +64,38 @@ export function RatingCard({ order }) {
   if (order.ownRating) return <GivenRating rating={order.ownRating} />;
 
   const question = t(`door:rating.question.${getCounterpartyRole(order)}`);
-  const sendRating = () => mutation.mutate({ orderId: order.id, rating });
+  const starPicker = <StarPicker label={question} rating={rating} onChange={setRating} />;
+  const footer = (
+    <>
+      <ErrorNotice error={mutation.error} />
+      <OnlineButton
+        label={t('door:rating.send')}
+        loading={mutation.isPending}
+        onPress={() => mutation.mutate({ orderId: order.id, rating })}
+      />
+    </>
+  );
 
   return (
     <Card>
-      <Column gap="xs" align="center">
+      <Column gap="xs">
         <Text role="heading" variant="bodyStrong" align="center">
           {question}
         </Text>
-        <Row role="radiogroup" aria-label={question} gap="none">
-          {RATINGS.map((value) => (
-            <Touchable
-              key={value}
-              role="radio"
-              aria-label={t('door:rating.stars', { count: value })}
-              aria-checked={value === rating}
-              onPress={() => setRating(value)}
-              style={styles.star}
-            >
-              <Star isFilled={value <= rating} size={40} />
-            </Touchable>
-          ))}
-        </Row>
-        <Text variant="caption" color="textSecondary" align="center">
-          {rating > 0 ? t(`door:rating.meanings.${rating}`) : t('door:rating.hint')}
-        </Text>
+        {starPicker}
       </Column>
-      <ErrorNotice error={mutation.error} />
       {rating > 0 && (
-        <OnlineButton
-          variant="secondary"
-          label={t('door:rating.send')}
-          loading={mutation.isPending}
-          onPress={sendRating}
-        />
+        <BottomSheet visible title={question} footer={footer} onClose={() => setRating(0)}>
+          <Column gap="xs">
+            {starPicker}
+            <Text variant="heading" align="center">
+              {t(`door:rating.meanings.${rating}`)}
+            </Text>
+            <Text variant="caption" color="textSecondary" align="center">
+              {t('door:rating.hint')}
+            </Text>
+          </Column>
+        </BottomSheet>
       )}
     </Card>
   );

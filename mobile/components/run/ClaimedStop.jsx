@@ -1,17 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { usePrefetchUnreadMessages } from '../../hooks/useMessages';
 import { usePickupHoursFormatter } from '../../hooks/usePickupHoursFormatter';
+import { createStyleHook, MIN_TOUCH_SIZE } from '../../styles';
 import { OrderHints } from '../door';
 import { IconLine } from '../door/IconLine';
 import { NavigateButton } from '../orders/NavigateButton';
 import { ClaimExpiry } from '../orders/RelativeTime';
-import { Button, Card, Column, Notice, Row } from '../ui';
+import { Button, Card, Column, Icon, Notice, Row, Text, Touchable } from '../ui';
 import { StopHeading } from './StopHeading';
+
+function UnreadMessagesLink({ order }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  usePrefetchUnreadMessages(order);
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Messages', { orderId: order.id })}
+      style={styles.unread}
+    >
+      <Icon name="message-text-outline" size={20} color="onAccent" />
+      <Text flex variant="label" color="onAccent">
+        {t('door:messages.unread', { count: order.unreadMessageCount })}
+      </Text>
+      <Icon name="chevron-right" size={20} color="onAccent" />
+    </Touchable>
+  );
+}
 
 export function ClaimedStop({ number, order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const styles = useStyles();
   const formatPickupHours = usePickupHoursFormatter();
   const { id: orderId, pickupHours, releaseRequested, unreadMessageCount } = order;
 
@@ -21,20 +42,13 @@ export function ClaimedStop({ number, order }) {
       <OrderHints order={order} />
       <Column gap="xs">
         {pickupHours && <IconLine icon="clock-outline">{formatPickupHours(pickupHours)}</IconLine>}
-        <IconLine icon="timer-sand">
-          <ClaimExpiry order={order} />
-        </IconLine>
+        <Row gap="sm">
+          <Icon name="timer-sand" size={20} />
+          <ClaimExpiry flex order={order} />
+        </Row>
       </Column>
       {releaseRequested && <Notice tone="warning" message={t('door:run.releaseRequested')} />}
-      {unreadMessageCount > 0 && (
-        <Button
-          compact
-          variant="secondary"
-          icon="message-badge-outline"
-          label={t('door:messages.unread', { count: unreadMessageCount })}
-          onPress={() => navigation.navigate('Messages', { orderId })}
-        />
-      )}
+      {unreadMessageCount > 0 && <UnreadMessagesLink order={order} />}
       <Row wrap gap="sm">
         <NavigateButton
           compact
@@ -54,4 +68,15 @@ export function ClaimedStop({ number, order }) {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
+  action: { flexGrow: 1 },
+  unread: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.accent,
+  },
+}));

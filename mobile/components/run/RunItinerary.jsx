@@ -3,23 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyleHook } from '../../styles';
-import { StaticMap } from '../map/StaticMap';
 import { Column, Row, Text } from '../ui';
 import { ReturnPointCard } from './ReturnPointCard';
 
 /** Positions are rounded to about 100 m, so a shorter distance would be false precision. */
 const MIN_SHOWN_LEG_KM = 0.1;
-
-function listMarkers({ origin, stops, returnLeg }) {
-  const toMarker = ({ lat, lng }, fields) => ({ lat, lng, ...fields });
-  return [
-    origin && toMarker(origin, { id: 'origin', kind: 'origin' }),
-    ...stops.map(({ order }, index) =>
-      toMarker(order, { id: `${order.id}/${index}`, kind: 'stop', label: String(index + 1) }),
-    ),
-    returnLeg && toMarker(returnLeg.returnPoint, { id: 'returnPoint', kind: 'returnPoint' }),
-  ].filter(Boolean);
-}
 
 /** The line between two cards. The first leg also names its `origin`. */
 function Leg({ legKm, origin }) {
@@ -35,35 +23,28 @@ function Leg({ legKm, origin }) {
   }
 
   return (
-    <Row style={styles.leg}>
-      <View style={styles.line} />
-      {legKm !== null && (
-        <Text flex variant="label" color="textSecondary">
-          {formatLeg()}
-        </Text>
-      )}
+    <Row align={origin ? 'flex-start' : 'center'} style={styles.leg}>
+      <View style={styles.rail}>
+        {origin && <View style={styles.originDot} />}
+        <View style={styles.line} />
+      </View>
+      <Text flex variant="label" color="textSecondary">
+        {formatLeg()}
+      </Text>
     </Row>
   );
 }
 
-/** The map and the stops of `plan`. `renderStop({ number, order })` draws each stop's card. */
+/** The stops of `plan`. `renderStop({ number, order })` draws each stop's card. */
 export function RunItinerary({ plan, renderStop, canNavigate = false }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { origin, stops, returnLeg } = plan;
-  const markers = listMarkers(plan);
   return (
     <Column gap="none">
-      <StaticMap
-        label={t('door:run.map')}
-        markers={markers}
-        line={markers}
-        height={180}
-        style={styles.map}
-      />
       {stops.map(({ order, legKm }, index) => (
         <Fragment key={order.id}>
-          <Leg legKm={legKm} origin={index === 0 ? origin : null} />
+          {legKm !== null && <Leg legKm={legKm} origin={index === 0 ? origin : null} />}
           {renderStop({ number: index + 1, order })}
         </Fragment>
       ))}
@@ -80,10 +61,18 @@ export function RunItinerary({ plan, renderStop, canNavigate = false }) {
   );
 }
 
-const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
-  map: { borderRadius: radii.lg, borderWidth: 1, borderColor: colors.border },
+const useStyles = createStyleHook(({ colors, spacing }) => ({
   leg: { minHeight: 36 },
-  // The margin centres the line under the stops' number discs.
-  line: { width: 4, alignSelf: 'stretch', marginLeft: 33, backgroundColor: colors.brand },
+  // As wide as the stops' number discs, and right under them.
+  rail: { width: 36, alignSelf: 'stretch', alignItems: 'center', marginLeft: spacing.lg + 1 },
+  originDot: {
+    width: 20,
+    height: 20,
+    borderRadius: 10,
+    borderWidth: 5,
+    borderColor: colors.brand,
+    backgroundColor: colors.card,
+  },
+  line: { flex: 1, width: 4, backgroundColor: colors.brand },
   footnote: { paddingTop: spacing.md },
 }));

@@ -100,6 +100,14 @@ it('shows the stored thread after a cold start offline', async () => {
   expect(await screen.findByText('The green gate')).toBeOnTheScreen();
 });
 
+it('opens offline a message that arrived while the Run tab had signal', async () => {
+  const { app } = await openConversation({ received: { text: 'The green gate' }, route: 'Run' });
+  await waitFor(async () => expect(await readStorage()).toContain('The green gate'));
+  await app.setOffline(true);
+  await pressButton('1 new message');
+  expect(await screen.findByText('The green gate')).toBeOnTheScreen();
+});
+
 it('drops the stored thread when the claim expires', async () => {
   jest.useFakeTimers();
   const { backend, order } = await openConversation({ received: { text: 'The green gate' } });

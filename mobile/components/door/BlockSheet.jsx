@@ -1,9 +1,11 @@
 import { HELD_STATUSES } from '@naveta/rules';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBlockCounterparty } from '../../hooks/useTrust';
 import { ErrorNotice, OnlineButton } from '../common';
-import { Button, Column, EmptyState, Notice } from '../ui';
-import { getDefaultClaimNumber } from './ClaimPicker';
+import { BottomSheet, Button, Column, EmptyState, Notice } from '../ui';
+import { ClaimPicker } from './ClaimPicker';
+import { getCounterpartyRole, getDefaultClaimNumber } from './counterparty';
 import { IconLine } from './IconLine';
 
 const CONSEQUENCE_ICONS = {
@@ -25,26 +27,49 @@ function LiveOrderNotice({ order, claimNumber }) {
   );
 }
 
-export function BlockForm({ order, claimNumber, claimPicker, onClose }) {
+/** Mount it to open it. A claim made while it is open does not change who is blocked. */
+export function BlockSheet({ order, initialClaimNumber = getDefaultClaimNumber(order), onClose }) {
   const { t } = useTranslation();
+  const [claimNumber, setClaimNumber] = useState(initialClaimNumber);
   const block = useBlockCounterparty();
+  const sheetProps = {
+    visible: true,
+    title: t(`door:block.title.${getCounterpartyRole(order)}`),
+    onClose,
+  };
 
   if (block.isSuccess) {
     return (
-      <Column gap="xs">
+      <BottomSheet
+        {...sheetProps}
+        footer={<Button label={t('common:actions.done')} onPress={onClose} />}
+      >
         <EmptyState
           icon="shield-check-outline"
           title={t('door:block.doneTitle')}
           message={t('door:block.doneMessage')}
         />
-        <Button label={t('common:actions.done')} onPress={onClose} />
-      </Column>
+      </BottomSheet>
     );
   }
 
   return (
-    <>
-      {claimPicker}
+    <BottomSheet
+      {...sheetProps}
+      footer={
+        <>
+          <ErrorNotice error={block.error} />
+          <OnlineButton
+            variant="danger"
+            label={t('door:block.confirm')}
+            loading={block.isPending}
+            onPress={() => block.mutate({ orderId: order.id, claimNumber })}
+          />
+        </>
+      }
+    >
+      <ClaimPicker order={order} value={claimNumber} onChange={setClaimNumber} />
+      <LiveOrderNotice order={order} claimNumber={claimNumber} />
       <Column>
         {Object.entries(CONSEQUENCE_ICONS).map(([name, icon]) => (
           <IconLine key={name} icon={icon} variant="body" color="text">
@@ -52,14 +77,6 @@ export function BlockForm({ order, claimNumber, claimPicker, onClose }) {
           </IconLine>
         ))}
       </Column>
-      <LiveOrderNotice order={order} claimNumber={claimNumber} />
-      <ErrorNotice error={block.error} />
-      <OnlineButton
-        variant="danger"
-        label={t('door:block.confirm')}
-        loading={block.isPending}
-        onPress={() => block.mutate({ orderId: order.id, claimNumber })}
-      />
-    </>
+    </BottomSheet>
   );
 }
