@@ -103,8 +103,6 @@ export const screens = {
 
   deposit: (context) => openDeposit(context, '?neededBani=4850'),
 
-  'deposit-test-sheet': openWalletSheet,
-
   async 'deposit-declined'(context) {
     const page = await openWalletSheet(context);
     return answerWalletSheet(page, 'Decline', context.t('wallet:deposit.failures.declined'));
@@ -120,6 +118,13 @@ export const screens = {
     context.server.gateway.queueFault('create', { payment: { status: 'processing' } });
     const page = await openWalletSheet(context);
     return answerWalletSheet(page, 'Approve', context.t('wallet:deposit.steps.pending.message'));
+  },
+
+  async 'deposit-unconfirmed'(context) {
+    const page = await openWalletSheet(context);
+    await page.route(`${context.server.url}/wallet/deposit`, (route) => route.abort());
+    const expectedText = context.t('wallet:deposit.steps.unconfirmed.message');
+    return answerWalletSheet(page, 'Approve', expectedText);
   },
 
   async 'deposit-done'(context) {

@@ -36,7 +36,7 @@ function useLatestDeposit(submittedDeposit) {
 }
 
 /**
- * Runs a deposit: the device wallet's sheet, the request, and the wait for the gateway's verdict.
+ * Runs a deposit: the device wallet's sheet, the request, and the wait for the gateway's result.
  * Only the server's `deposit` says that money moved. `isUnconfirmed` means that the request got no
  * answer; `resendRequest` repeats it under the same idempotency key.
  */

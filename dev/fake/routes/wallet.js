@@ -33,7 +33,7 @@ export const PAYMENT_SETTINGS = {
 };
 export const BANK_PAGE_URL = 'https://bank.example/challenge';
 
-/** Gives the gateway's verdict on a pending deposit: `status` is 'done' or 'failed'. */
+/** Applies the gateway's result to a pending deposit: `status` is 'done' or 'failed'. */
 export function endDeposit(store, deposit, status) {
   const failureReason = status === 'failed' ? 'declined' : null;
   Object.assign(deposit, { status, failureReason, actionUrl: null });
@@ -43,7 +43,7 @@ export function endDeposit(store, deposit, status) {
   }
 }
 
-/** Gives the operator's decision: a `rejectionReason` rejects the withdrawal, and none pays it. */
+/** Applies the operator's decision: a `rejectionReason` rejects the withdrawal, and none pays it. */
 export function endWithdrawal(store, withdrawal, rejectionReason = null) {
   const withdrawalId = withdrawal.id;
   const status = rejectionReason ? 'rejected' : 'paid';

@@ -7,7 +7,7 @@ import {
 } from '@naveta/rules';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePreferences } from '../../context/PreferencesContext';
 import { TextField } from '../common';
 import { Card, ChoiceChip, Notice, Row, Text } from '../ui';
@@ -22,15 +22,15 @@ function QuickPicks({ amountBani, onPick }) {
   return (
     <Row wrap gap="sm" role="radiogroup" aria-label={t('wallet:deposit.quickPicks')}>
       {QUICK_PICKS_RON.map((amountRon) => (
-        <View key={amountRon} style={styles.quickPick}>
-          <ChoiceChip
-            role="radio"
-            label={String(amountRon)}
-            aria-label={`${amountRon} RON`}
-            selected={amountBani === amountRon * 100}
-            onPress={() => onPick(amountRon * 100)}
-          />
-        </View>
+        <ChoiceChip
+          key={amountRon}
+          role="radio"
+          label={String(amountRon)}
+          aria-label={`${amountRon} RON`}
+          selected={amountBani === amountRon * 100}
+          onPress={() => onPick(amountRon * 100)}
+          style={styles.quickPick}
+        />
       ))}
     </Row>
   );
@@ -85,5 +85,5 @@ export function DepositFields({ form: { control, setValue }, neededBani }) {
 }
 
 const styles = StyleSheet.create({
-  quickPick: { flexGrow: 1 },
+  quickPick: { flexGrow: 1, minWidth: '22%' },
 });

@@ -6,7 +6,7 @@ import { useCreateValidator, useErrorMessage } from '../../hooks/useErrorMessage
 import { findBankName } from '../../utils/bankNames';
 import { Input } from '../ui';
 
-/** Errors that further typing cannot mend. They show at once, and the rest when the form asks. */
+/** Errors that further typing cannot fix. They show at once, and the others on validation. */
 const IMMEDIATE_ERROR_CODES = ['iban_not_romanian', 'iban_checksum'];
 /** The screen width at which a whole IBAN fits on one line of normal text. */
 const SINGLE_LINE_WIDTH = 360;
@@ -27,7 +27,7 @@ export function IbanField({ control, name = 'iban', optional = false, hint, ...i
 
   const bankName = iban && findBankName(iban);
   const validHint = bankName ? t('wallet:iban.bank', { bankName }) : t('wallet:iban.valid');
-  const isCramped = width / fontScale < SINGLE_LINE_WIDTH;
+  const isNarrow = width / fontScale < SINGLE_LINE_WIDTH;
 
   // Regrouping moves the cursor to the end, so an edit in the middle is regrouped only on blur.
   function handleChangeText(text) {
@@ -51,8 +51,8 @@ export function IbanField({ control, name = 'iban', optional = false, hint, ...i
       value={field.value}
       onChangeText={handleChangeText}
       onBlur={handleBlur}
-      multiline={isCramped && fontScale > 1}
-      inputStyle={isCramped && styles.cramped}
+      multiline={isNarrow && fontScale > 1}
+      inputStyle={isNarrow && styles.narrow}
       submitBehavior="blurAndSubmit"
       autoCapitalize="characters"
       autoComplete="off"
@@ -64,5 +64,5 @@ export function IbanField({ control, name = 'iban', optional = false, hint, ...i
 }
 
 const styles = StyleSheet.create({
-  cramped: { minHeight: 50, fontSize: 14, textAlignVertical: 'center' },
+  narrow: { minHeight: 50, fontSize: 14, textAlignVertical: 'center' },
 });

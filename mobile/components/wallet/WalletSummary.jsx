@@ -52,7 +52,7 @@ function HoldCard({ hold }) {
   );
 }
 
-/** What stands between the balance and the transactions: pending deposits and holds. */
+/** The header of the transaction list: pending deposits, the withdrawal goal and holds. */
 export function WalletSummary({ wallet }) {
   const { t } = useTranslation();
   const { user } = useSession();

@@ -4,7 +4,7 @@ import { ErrorNotice, OnlineButton } from '../common';
 import { BottomSheet, Text } from '../ui';
 import { BankAccount, WithdrawalTotals } from './WithdrawalDetails';
 
-/** The last look at `request`, the variables of `mutation`, before it is sent. */
+/** Shows `request`, the variables of `mutation`, for confirmation before it is sent. */
 export function WithdrawalReviewSheet({ request, mutation, onClose }) {
   const { t } = useTranslation();
 

@@ -9,6 +9,10 @@ import { createFakeBackend, renderApp } from '../support';
 import { pressButton } from './support';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+// Jest resolves this package's "main" field. Metro uses its "react-native" field, as here.
+jest.mock('@google/react-native-make-payment', () =>
+  jest.requireActual('@google/react-native-make-payment/src'),
+);
 
 const nativePayments = { show: jest.fn(), complete: jest.fn() };
 NativeModules.Payments = nativePayments;

@@ -91,11 +91,12 @@ function readPayment(payment, deposit) {
 
 /** `body` is the parsed JSON of the gateway's answer about `deposit`. */
 export function readGatewayResponse(httpStatus, body, deposit) {
+  const { data: payment } = paymentSchema.safeParse(body);
+  if (httpStatus === 200 && payment?.payment_id === deposit.id) {
+    return readPayment(payment, deposit);
+  }
+
   const { data: errorBody } = errorBodySchema.safeParse(body);
   if (errorBody) return readError(httpStatus, errorBody.error.code);
-
-  const { data: payment } = paymentSchema.safeParse(body);
-  if (httpStatus === 200 && payment?.payment_id === deposit.id)
-    return readPayment(payment, deposit);
   return { state: 'unknown', errorCode: `unreadable HTTP ${httpStatus}` };
 }

@@ -43,7 +43,7 @@ const stepArbitrary = fc.record({
   seed: fc.noBias(fc.nat()),
 });
 
-async function createWorld() {
+async function createFixture() {
   const createUsers = (length, activeRole) =>
     Promise.all(Array.from({ length }, () => server.createUser({ activeRole })));
   const recyclers = await createUsers(2, 'recycler');
@@ -63,10 +63,10 @@ async function assertMoneyConserved() {
 }
 
 async function playSteps(steps) {
-  const world = await createWorld();
+  const fixture = await createFixture();
   for (const { name, seed } of steps) {
     server.clock.advance(STEP_DURATION_MS);
-    await STEPS[name](world, seed);
+    await STEPS[name](fixture, seed);
     await assertMoneyConserved();
   }
 }

@@ -1,4 +1,4 @@
-// The steps of conservation.test.js. Each takes the run's `world` and a `seed`, a random natural
+// The steps of conservation.test.js. Each takes the run's `fixture` and a `seed`, a random natural
 // number from which it derives its choices. A step with nothing to act on does nothing.
 
 import assert from 'node:assert/strict';
@@ -47,21 +47,21 @@ async function attemptDecision({ server }, functionName, ...values) {
   });
 }
 
-/** A step that runs `act(world, row, seed)` on one of this run's rows that have `status`. */
+/** A step that runs `act(fixture, row, seed)` on one of this run's rows that have `status`. */
 function createRowStep(modelName, status, act) {
-  return async (world, seed) => {
+  return async (fixture, seed) => {
     const ownerAttribute = modelName === 'Order' ? 'recyclerId' : 'userId';
-    const rows = await world.server.context.models[modelName].findAll({
-      where: { status, [ownerAttribute]: world.users.map((user) => user.id) },
+    const rows = await fixture.server.context.models[modelName].findAll({
+      where: { status, [ownerAttribute]: fixture.users.map((user) => user.id) },
       order: ['createdAt'],
     });
-    if (rows.length > 0) await act(world, pickItem(rows, seed), seed);
+    if (rows.length > 0) await act(fixture, pickItem(rows, seed), seed);
   };
 }
 
 function createPartyStep(action, status, role, buildBody = () => ({})) {
-  return createRowStep('Order', status, (world, order, seed) => {
-    const party = world.users.find((user) => user.id === order[`${role}Id`]);
+  return createRowStep('Order', status, (fixture, order, seed) => {
+    const party = fixture.users.find((user) => user.id === order[`${role}Id`]);
     return sendWithRetries(party, `/orders/${order.id}/${action}`, buildBody(order, seed), seed);
   });
 }
@@ -78,16 +78,16 @@ export const STEPS = {
     server.gateway.updatePayment(id, { status: pickItem(['succeeded', 'failed'], seed) });
     await server.gateway.sendWebhook(id);
   }),
-  reverseDeposit: createRowStep('Deposit', 'done', (world, { id }) =>
-    attemptDecision(world, 'reverse_deposit', id, 'Chargeback'),
+  reverseDeposit: createRowStep('Deposit', 'done', (fixture, { id }) =>
+    attemptDecision(fixture, 'reverse_deposit', id, 'Chargeback'),
   ),
 
   withdraw({ users }, seed) {
     const body = { amountBani: 10_00 + (seed % 30_01), iban: IBAN };
     return sendWithRetries(pickItem(users, seed), '/wallet/withdrawals', body, seed);
   },
-  decideWithdrawal: createRowStep('Withdrawal', 'pending', (world, { id }, seed) =>
-    attemptDecision(world, pickItem(['pay_withdrawal', 'reject_withdrawal'], seed), id, 'Text'),
+  decideWithdrawal: createRowStep('Withdrawal', 'pending', (fixture, { id }, seed) =>
+    attemptDecision(fixture, pickItem(['pay_withdrawal', 'reject_withdrawal'], seed), id, 'Text'),
   ),
 
   post({ recyclers }, seed) {
@@ -105,16 +105,16 @@ export const STEPS = {
   confirm: createPartyStep('confirm', 'picked_up', 'recycler', ({ actualCount }, seed) => ({
     count: pickItem([actualCount, actualCount - 1, 0], seed),
   })),
-  resolveDispute: createRowStep('Order', 'disputed', (world, { id, declaredCount }, seed) => {
+  resolveDispute: createRowStep('Order', 'disputed', (fixture, { id, declaredCount }, seed) => {
     const bottleCount = pickItem([0, 1 + (seed % declaredCount)], seed);
-    return attemptDecision(world, 'resolve_dispute', id, bottleCount, 'Note');
+    return attemptDecision(fixture, 'resolve_dispute', id, bottleCount, 'Note');
   }),
 
-  async suspendBriefly(world, seed) {
-    const { id } = pickItem(world.users, seed);
+  async suspendBriefly(fixture, seed) {
+    const { id } = pickItem(fixture.users, seed);
     for (const functionName of ['suspend_user', 'reinstate_user']) {
-      await callOperator(world.server, functionName, id, 'Reason');
-      await world.server.runJobs();
+      await callOperator(fixture.server, functionName, id, 'Reason');
+      await fixture.server.runJobs();
     }
   },
   jumpClock: ({ server }, seed) => server.clock.advance(pickItem(CLOCK_JUMPS_MS, seed)),

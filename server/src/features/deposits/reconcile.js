@@ -42,8 +42,8 @@ export async function lookUpPayment({ gateway, clock }, deposit, signal) {
 }
 
 function findProblem(deposit, { state, gatewayStatus }) {
-  const hasVanished = state === 'not_found' && deposit.gatewayStatus !== null;
-  if (hasVanished || PROBLEM_STATES.includes(state)) return state;
+  const isMissing = state === 'not_found' && deposit.gatewayStatus !== null;
+  if (isMissing || PROBLEM_STATES.includes(state)) return state;
   return gatewayStatus ? null : deposit.problem;
 }
 

@@ -7,16 +7,21 @@ import { listWithdrawals } from '../withdrawals/view.js';
 
 const PAGE_SIZE = 50;
 
-// The row comparison and the order name both columns of transactions_user. With sequence alone,
-// the planner may walk the primary key through the rows of every user.
 const TRANSACTIONS_SQL = `
   SELECT entry.sequence, entry.id, entry.user_id AS "userId", entry.order_id AS "orderId",
     entry.type, entry.amount_bani AS "amountBani", entry.status,
     ${formatIsoTimeSql('entry.created_at')} AS "createdAt",
     event.id AS "eventId", event.kind AS "eventKind", event.withdrawal_id AS "withdrawalId"
-  FROM transactions AS entry JOIN ledger_events AS event ON event.id = entry.event_id
+  FROM transactions AS entry JOIN ledger_events AS event ON event.id = entry.event_id`;
+
+// The row comparison and the order name both columns of transactions_user. With sequence alone,
+// the planner may walk the primary key through the rows of every user.
+const PAGE_SQL = `${TRANSACTIONS_SQL}
   WHERE entry.user_id >= $userId AND (entry.user_id, entry.sequence) < ($userId, $cursor)
-  ORDER BY entry.user_id DESC, entry.sequence DESC`;
+  ORDER BY entry.user_id DESC, entry.sequence DESC
+  LIMIT ${PAGE_SIZE + 1}`;
+
+const EXPORT_SQL = `${TRANSACTIONS_SQL} WHERE entry.user_id = $userId ORDER BY entry.sequence DESC`;
 
 const HOLDS_SQL = `
   SELECT id AS "orderId", status, declared_count AS "declaredCount", area_text AS "areaText"
@@ -27,10 +32,7 @@ const HOLDS_SQL = `
 const WALLET_SQL = `
   SELECT balance_bani AS "balanceBani", reserved_bani AS "reservedBani",
     (SELECT coalesce(json_agg(hold), '[]') FROM (${HOLDS_SQL}) AS hold) AS holds,
-    (
-      SELECT coalesce(json_agg(page), '[]')
-      FROM (${TRANSACTIONS_SQL} LIMIT ${PAGE_SIZE + 1}) AS page
-    ) AS "transactionRows",
+    (SELECT coalesce(json_agg(page), '[]') FROM (${PAGE_SQL}) AS page) AS "transactionRows",
     EXISTS (
       SELECT FROM deposits WHERE user_id = $userId AND status = 'pending'
     ) AS "hasPendingDeposits"
@@ -59,7 +61,6 @@ export async function getWallet(context, { userId, cursor = Number.MAX_SAFE_INTE
 }
 
 export async function exportTransactions(context, userId) {
-  const cursor = Number.MAX_SAFE_INTEGER;
-  const rows = await selectRows(context, TRANSACTIONS_SQL, { userId, cursor });
+  const rows = await selectRows(context, EXPORT_SQL, { userId });
   return { transactions: rows.map(toTransactionView) };
 }
