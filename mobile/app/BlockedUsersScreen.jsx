@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ConfirmDialog, QueryView, Screen } from '../components/common';
-import { Avatar } from '../components/door/Avatar';
-import { Button, Column, EmptyState, ListCard, Row, Text } from '../components/ui';
+import { Avatar, Button, Column, EmptyState, ListCard, Row, Text } from '../components/ui';
 import { useBlocks, useDeleteBlock } from '../hooks/useTrust';
 import { spacing } from '../styles';
 

@@ -20,8 +20,7 @@ import {
 import { BlockSheet } from '../components/door/BlockSheet';
 import { ClaimPicker } from '../components/door/ClaimPicker';
 import { getDefaultClaimNumber, getReportSubject } from '../components/door/counterparty';
-import { RadioList } from '../components/door/RadioList';
-import { Button, Card, EmptyState, Notice } from '../components/ui';
+import { Button, Card, EmptyState, Notice, RadioList } from '../components/ui';
 import { useOrder } from '../hooks/useOrder';
 import { useReportOrder } from '../hooks/useTrust';
 

@@ -20,6 +20,10 @@ export function usePickupHoursFormatter() {
     return isRange ? `${names[0]}–${names.at(-1)}` : names.join(', ');
   }
 
-  return ({ days, fromHour, toHour }) =>
-    `${formatDays(days)}, ${formatHour(fromHour)}–${formatHour(toHour)}`;
+  function formatHours({ fromHour, toHour }) {
+    const isAllDay = fromHour === 0 && toHour === 24;
+    return isAllDay ? t('door:hours.allDay') : `${formatHour(fromHour)}–${formatHour(toHour)}`;
+  }
+
+  return (pickupHours) => `${formatDays(pickupHours.days)}, ${formatHours(pickupHours)}`;
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { RadioList } from '../ui';
 import { listClaims } from './counterparty';
-import { RadioList } from './RadioList';
 
 const MAX_LISTED_CLAIMS = 5;
 

@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles';
-import { Chip, Column, CountBadge, Icon, ListCard, ListRow, Row, Text } from '../ui';
-import { Avatar } from './Avatar';
+import { Avatar, Chip, Column, CountBadge, Icon, ListCard, ListRow, Row, Text } from '../ui';
 import { getCounterpartyRole } from './counterparty';
 
 function Reputation({ counterparty: { completedPickupCount, ratingAverage } }) {

@@ -50,17 +50,17 @@ export function ClaimedStop({ number, order }) {
       {releaseRequested && <Notice tone="warning" message={t('door:run.releaseRequested')} />}
       {unreadMessageCount > 0 && <UnreadMessagesLink order={order} />}
       <Row wrap gap="sm">
-        <NavigateButton
-          compact
-          order={order}
-          variant={number === 1 ? 'primary' : 'secondary'}
-          style={styles.action}
-        />
         <Button
           compact
           variant="secondary"
           label={t('door:run.openOrder')}
           onPress={() => navigation.navigate('Order', { orderId })}
+          style={styles.action}
+        />
+        <NavigateButton
+          compact
+          order={order}
+          variant={number === 1 ? 'primary' : 'secondary'}
           style={styles.action}
         />
       </Row>
