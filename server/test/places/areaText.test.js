@@ -30,6 +30,8 @@ describe('the street, with none imported', () => {
     ['Str. Dr. Iacob Felix 26', 'Strada Dr. Iacob Felix'],
     ['Str. C.A. Rosetti 17', 'Strada C. A. Rosetti'],
     ['Str. Fabrica de Glucoză 9', 'Strada Fabrica de Glucoză'],
+    ['Str. Sub Cetate 22C', 'Strada Sub Cetate'],
+    ['Str. Malu Roșu 79', 'Strada Malu Roșu'],
     ['Strada Nouă 5', 'Strada Nouă'],
     ['Strada 3, nr. 194', 'Strada 3'],
     ['Kossuth Lajos utca 8', 'Strada Kossuth Lajos'],

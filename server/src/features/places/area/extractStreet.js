@@ -53,11 +53,18 @@ function measureQualifiedNoun([noun, second, third], hasHouseNumber) {
   return second.folded === 'de' && ['sus', 'jos'].includes(third?.folded) ? 3 : 0;
 }
 
-/** "Lacul Tei", "Sf. Vineri", "Fabrica de Chibrituri". */
-function measureNounWithComplement([noun, second, third]) {
-  if (!isLeadingNoun(noun)) return 0;
-  if (second?.folded === 'de') return isNameWord(third) ? 3 : 0;
-  return isNameWord(second) && !hasSurnameEnding(second) ? 2 : 0;
+/** "Lacul Tei", "Sf. Vineri". */
+function measureNounWithComplement([noun, complement]) {
+  return isLeadingNoun(noun) && isNameWord(complement) && !hasSurnameEnding(complement) ? 2 : 0;
+}
+
+/** "Fabrica de Chibrituri", "Sub Cetate". Unlike "la" and "lui", these never introduce a person. */
+function measurePrepositionalName(tokens) {
+  const prepositionIndex = isNameWord(tokens[0]) ? 1 : 0;
+  const [preposition, noun] = tokens.slice(prepositionIndex);
+  return ['de', 'din', 'sub'].includes(preposition?.folded) && isNameWord(noun)
+    ? prepositionIndex + 2
+    : 0;
 }
 
 /** "Ilie Măcelariu", "C.D. Loga", "Grigore T. Popa". */
@@ -82,6 +89,7 @@ function measureSingleWord([word], { streetType, houseNumber }) {
 
 /** Measures a name that follows a street type. */
 function measureTypedName(tokens, phrase) {
+  if (measurePrepositionalName(tokens) === tokens.length) return tokens.length;
   const hasHouseNumber = phrase.houseNumber !== null;
   const closedLength =
     measureDate(tokens) ||

@@ -43,10 +43,10 @@ const PERSONAL_WORDS = new Set(
 /** Nouns that need a complement: "Valea Roșie", "Fabrica de Chibrituri", "Popa Șapcă". */
 const LEADING_NOUNS = new Set(
   splitWords(`alba baba baia balta banu banul barajul bariera biserica campia campul canalul cetatea
-    cheile coasta costea crisul curtea dealu dealul delea dumbrava fabrica fantana gara gradina gura
+    cheile coasta costea crisul curtea dealul delea dumbrava fabrica fantana gara gradina gura
     izvorul lacul lunca malul manastirea moara mos movila muntele muntii padurea paraul parcul
-    piatra piscul plaiul podu podul poiana popa ramnicu raul rm satu sf sfanta sfantu sfantul
-    sfintii targu targul tg turnu turnul vadul valea varful vatra`),
+    piatra piscul plaiul podul poiana popa ramnicu raul rm satu sf sfanta sfantul
+    sfintii targul tg turnul vadul valea varful vatra`),
 );
 
 const ADJECTIVES = new Set(
@@ -104,8 +104,9 @@ export function hasHungarianSpelling({ text }) {
   return /[áéíóöőúüűky]|sz|cs|zs|th|fi$/i.test(text);
 }
 
+/** The article's final letter is often dropped: "Malu" for "Malul". */
 export function isLeadingNoun({ folded }) {
-  return LEADING_NOUNS.has(folded);
+  return LEADING_NOUNS.has(folded) || LEADING_NOUNS.has(`${folded}l`);
 }
 
 export function isAdjective({ folded }) {
