@@ -82,6 +82,7 @@ describe('spellings of an address', () => {
     'Bulevardul 1 Decembrie 1918 40, București': [
       'Str. 1 Decembrie 1918, nr. 40, bl. A3, ap. 7',
       '1 dec 40',
+      'Bd. 1 Decmbrie 1918 40',
     ],
     'Strada Divizia 9 Cavalerie 27, București': [
       'Divizia 9 Cavalerie 27',
@@ -207,9 +208,9 @@ describe('area text, with streets imported', () => {
 });
 
 describe('cost', () => {
-  it('finds a house with three queries', async (testContext) => {
+  it('finds a house with two queries', async (testContext) => {
     const query = testContext.mock.method(server.context.sequelize, 'query');
     await searchPlaces(server.context, { text: 'Bd. Unirii 10, București' });
-    assert.equal(query.mock.callCount(), 3);
+    assert.equal(query.mock.callCount(), 2);
   });
 });

@@ -16,12 +16,15 @@ export const LOCALITY_SQL = `
  */
 export const ANY_KEY_SQL = "ANY((SELECT string_to_array($keys, ' '))::text[])";
 
-// The order of completions approximates search/ranking.js, which then ranks them exactly.
-const FIND_BY_NAME_SQL = `
+const FIND_BY_KEY_SQL = `
   SELECT key, false AS "isCompletion", ${LOCALITY_SQL}
   FROM places.locality_names
   JOIN places.localities AS locality ON locality.id = locality_id
-  WHERE key = ${ANY_KEY_SQL}
+  WHERE key = ${ANY_KEY_SQL}`;
+
+// The order of completions approximates search/ranking.js, which then ranks them exactly.
+const FIND_BY_KEY_OR_PREFIX_SQL = `
+  ${FIND_BY_KEY_SQL}
   UNION ALL
   SELECT prefix, true, completion.locality
   FROM unnest($prefixes::text[]) AS prefix,
@@ -44,7 +47,8 @@ const FIND_BY_NAME_SQL = `
 export async function findLocalitiesByName(context, { keys, prefixes, position }) {
   if (keys.length === 0) return [];
   const { lat = null, lng = null } = position ?? {};
-  return selectRows(context, FIND_BY_NAME_SQL, { keys: keys.join(' '), prefixes, lat, lng });
+  const sql = prefixes.length > 0 ? FIND_BY_KEY_OR_PREFIX_SQL : FIND_BY_KEY_SQL;
+  return selectRows(context, sql, { keys: keys.join(' '), prefixes, lat, lng });
 }
 
 /** Returns the locality that a point most likely belongs to, however far away. */

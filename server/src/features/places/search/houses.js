@@ -1,20 +1,19 @@
 import { calculateDistanceKm } from '@naveta/rules';
 
-import { selectRows } from '../../../db/query.js';
 import { WEIGHTS } from './ranking.js';
 
-/** An unknown number is pinned at a known one on its side of the street, at most this far off. */
-const MAX_NUMBER_DIFFERENCE = 6;
+/** An unknown number is pinned at the first known one of these, on its side of the street. */
+const NEIGHBOUR_OFFSETS = [0, -2, 2, -4, 4, -6, 6];
 const SAME_SITE_KM = 0.1;
 
-const FIND_HOUSES_SQL = `
-  SELECT request.ordinality::integer - 1 AS "resultIndex", house.number, key, label, lat, lng
-  FROM unnest($streetIds::bigint[], $numbers::integer[], $blockNumbers::integer[])
-    WITH ORDINALITY AS request (street_id, number, block_number)
-  JOIN places.houses AS house ON house.street_id = request.street_id
-  WHERE house.number = request.block_number
-    OR house.number BETWEEN request.number - ${MAX_NUMBER_DIFFERENCE}
-      AND request.number + ${MAX_NUMBER_DIFFERENCE}`;
+function listNeighbourNumbers(houseNumber) {
+  return houseNumber ? NEIGHBOUR_OFFSETS.map((offset) => houseNumber.number + offset) : [];
+}
+
+/** Returns the numbers whose houses `locateHouse` needs for a parse. */
+export function listNumbersToFetch({ houseNumber, block }) {
+  return [...listNeighbourNumbers(houseNumber), ...(block ? [block.number] : [])];
+}
 
 /**
  * Several map features can carry one number: a building, its entrances and its shops. Returns the
@@ -34,15 +33,16 @@ function findMainSite(houses) {
   return { house: best.house, isUnambiguous: best.siteSize > houses.length / 2 };
 }
 
-function findNeighbour(houses, { number }) {
-  const getDifference = (house) => Math.abs(house.number - number);
-  return houses
-    .filter((house) => /^\d/.test(house.key) && getDifference(house) % 2 === 0)
-    .filter((house) => getDifference(house) <= MAX_NUMBER_DIFFERENCE)
-    .sort((first, second) => getDifference(first) - getDifference(second))[0];
+function findNeighbour(houses, houseNumber) {
+  const numberedHouses = houses.filter((house) => /^\d/.test(house.key));
+  return listNeighbourNumbers(houseNumber)
+    .map((number) => numberedHouses.find((house) => house.number === number))
+    .find(Boolean);
 }
 
-function locateHouse(result, houses) {
+/** Gives a street result its `point` and, only where that very house is known, `houseLabel`. */
+export function locateHouse(result) {
+  const houses = result.street.houses ?? [];
   const { houseNumber, block } = result.parse;
   const findByKey = (key) => houses.filter((house) => house.key === key);
   const matches = [houseNumber?.key, block?.key].map(findByKey).find((list) => list.length > 0);
@@ -54,24 +54,4 @@ function locateHouse(result, houses) {
   if (!houseNumber) return { ...result, point: result.street };
   const point = findNeighbour(houses, houseNumber) ?? result.street;
   return { ...result, point, score: result.score + WEIGHTS.unknownHouse };
-}
-
-function findHouses(context, results) {
-  if (!results.some(({ parse }) => parse.houseNumber || parse.block)) return [];
-  return selectRows(context, FIND_HOUSES_SQL, {
-    streetIds: results.map(({ street }) => street.id),
-    numbers: results.map(({ parse }) => parse.houseNumber?.number ?? null),
-    blockNumbers: results.map(({ parse }) => parse.block?.number ?? null),
-  });
-}
-
-/** Gives each street result its `point` and, only where that very house is known, `houseLabel`. */
-export async function locateHouses(context, results) {
-  const houses = await findHouses(context, results);
-  return results.map((result, index) =>
-    locateHouse(
-      result,
-      houses.filter((house) => house.resultIndex === index),
-    ),
-  );
 }

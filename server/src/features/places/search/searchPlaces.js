@@ -1,11 +1,10 @@
 import { toPlace } from '../formatPlace.js';
 import { parseAddress } from '../text/parseAddress.js';
-import { locateHouses } from './houses.js';
+import { locateHouse } from './houses.js';
 import { matchAddress, matchLocalities } from './matchAddress.js';
 import { sortByScore } from './ranking.js';
 
 const MAX_PLACE_COUNT = 8;
-const MAX_STREET_COUNT = 12;
 
 function formatResult({ street, locality, point, houseLabel }) {
   if (!street) return toPlace({ locality });
@@ -32,8 +31,7 @@ export async function searchPlaces(context, { text, position = null }) {
     parseAddress(text),
     position,
   );
-  const locatedResults = await locateHouses(context, streetResults.slice(0, MAX_STREET_COUNT));
-  return toPlaces([...locatedResults, ...localityResults]);
+  return toPlaces([...streetResults.map(locateHouse), ...localityResults]);
 }
 
 export async function searchLocalities(context, { text, position = null }) {

@@ -4,6 +4,7 @@ import { isGivenName } from '../text/givenNames.js';
 import { toPrefixKey } from '../text/normalize.js';
 import { listSingleEdits } from '../text/typos.js';
 import { isMinorWord } from '../text/vocabulary.js';
+import { listNumbersToFetch } from './houses.js';
 import { isPrefixToken } from './matchName.js';
 
 const MAX_CANDIDATE_COUNT = 24;
@@ -16,8 +17,12 @@ const MIN_LONE_PREFIX_LENGTH = 3;
 const FIND_STREETS_SQL = `
   SELECT request.ordinality::integer - 1 AS "requestIndex",
     street.id, street.name, street.lat, street.lng, ${LOCALITY_SQL},
-    street.bounds <-> point($lng, $lat) < 0.003 AS "passesPosition"
-  FROM unnest($queries::tsquery[]) WITH ORDINALITY AS request (query),
+    street.bounds <-> point($lng, $lat) < 0.003 AS "passesPosition",
+    (
+      SELECT json_agg(house) FROM places.houses AS house
+      WHERE street_id = street.id AND number = ANY(request.numbers::smallint[])
+    ) AS houses
+  FROM unnest($queries::tsquery[], $numberLists::text[]) WITH ORDINALITY AS request (query, numbers),
   LATERAL (
     SELECT id, locality_id, name, lat, lng, bounds FROM places.streets
     WHERE terms @@ request.query
@@ -65,9 +70,10 @@ function createTextQuery({ tokens, localityMatches }, { isFuzzy, corrections }) 
   return clauses.map((terms) => `(${terms.join(' | ')})`).join(' & ');
 }
 
-/** Returns the nearest candidates for each of `requests`, tagged with its `requestIndex`. */
+/** Returns the nearest candidates for each of `requests`, with `requestIndex` and `houses`. */
 export function findStreetCandidates(context, requests, { position, ...options }) {
   const { lat = null, lng = null } = position ?? {};
   const queries = requests.map((request) => createTextQuery(request, options));
-  return selectRows(context, FIND_STREETS_SQL, { queries, lat, lng });
+  const numberLists = requests.map(({ parse }) => `{${listNumbersToFetch(parse).join()}}`);
+  return selectRows(context, FIND_STREETS_SQL, { queries, numberLists, lat, lng });
 }

@@ -1,6 +1,7 @@
 import { findCounty } from '../localities/counties.js';
 import { splitPhrases } from './splitPhrases.js';
 import { tokenizeText } from './tokenize.js';
+import { correctMonths } from './typos.js';
 
 const MAX_PHRASE_COUNT = 8;
 const MAX_UNMARKED_STREET_COUNT = 2;
@@ -44,7 +45,7 @@ function createParses(tokens, nameNumberCount) {
  * Each is `{ phrases, street, houseNumber, block, county }`; `street` is one of `phrases` or null.
  */
 export function parseAddress(text) {
-  const tokens = tokenizeText(text);
+  const tokens = correctMonths(tokenizeText(text));
   const parses = createParses(tokens, 0);
   const [{ street }] = parses;
   // The first number may belong to the name: "Regimentul 5 Vânători 3".

@@ -1,5 +1,5 @@
-import { simplifySpelling } from './normalize.js';
-import { joinKeys } from './tokenize.js';
+import { simplifySpelling, splitWords } from './normalize.js';
+import { joinKeys, tokenizeName } from './tokenize.js';
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
@@ -32,4 +32,19 @@ export function listSingleEdits(tokens) {
   }
   keys.delete(joinKeys(tokens));
   return [...keys];
+}
+
+/** The other months are one typo away from names and everyday words. */
+const MONTH_BY_TYPO = new Map(
+  splitWords('ianuarie februarie aprilie august septembrie octombrie noiembrie decembrie').flatMap(
+    (month) => listSingleEdits(tokenizeName(month)).map((key) => [key, month]),
+  ),
+);
+
+/** Corrects a month after a number, which the parser would otherwise take for the house number. */
+export function correctMonths(tokens) {
+  return tokens.map((token, index) => {
+    const month = tokens[index - 1]?.kind === 'number' && MONTH_BY_TYPO.get(token.key);
+    return month ? { ...token, text: month, folded: month, key: month } : token;
+  });
 }
