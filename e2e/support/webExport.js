@@ -1,15 +1,14 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, readFile, readdir, rename, rm, stat, utimes } from 'node:fs/promises';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 
 import { startHttpServer } from '@naveta/dev/backend/httpServer.js';
+import { ROOT_DIRECTORY } from '@naveta/dev/backend/nodeProcess.js';
 import { runExpo } from '@naveta/dev/expoCli.js';
 import { HOUR_MS } from '@naveta/rules';
 import express from 'express';
 
-const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 // Expo exports only into its own project.
 const EXPORTS_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/dist');
 const SOURCE_PATHS = [
@@ -39,7 +38,7 @@ async function hashSources() {
   return hash.digest('hex').slice(0, 16);
 }
 
-/** Recent exports are kept, since a concurrent run may be serving one. */
+/** Recently used exports are kept, since a concurrent run may be serving one. */
 async function removeOldExports() {
   for (const name of await readdir(EXPORTS_DIRECTORY)) {
     const directory = path.join(EXPORTS_DIRECTORY, name);
@@ -51,7 +50,10 @@ async function removeOldExports() {
 /** Returns the directory of the dev entry's web export, and builds it if a source has changed. */
 export async function buildWebExport() {
   const outputDirectory = path.join(EXPORTS_DIRECTORY, await hashSources());
-  if (existsSync(outputDirectory)) return outputDirectory;
+  if (existsSync(outputDirectory)) {
+    await utimes(outputDirectory, new Date(), new Date());
+    return outputDirectory;
+  }
 
   await mkdir(EXPORTS_DIRECTORY, { recursive: true });
   await removeOldExports();
