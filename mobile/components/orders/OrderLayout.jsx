@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../common';
-import { SafetyActions } from '../door';
+import { MessagesButton, SafetyActions } from '../door';
 import { OrderTimeline } from './OrderTimeline';
 import { StatusHeadline } from './StatusHeadline';
 
@@ -12,6 +12,7 @@ export function OrderLayout({ order, query, footer, hasHeadline = true, children
       title={t('orders:title')}
       query={query}
       footer={footer}
+      headerRight={<MessagesButton order={order} />}
       headerContent={hasHeadline && <StatusHeadline order={order} />}
     >
       {children}

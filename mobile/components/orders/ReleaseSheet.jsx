@@ -6,8 +6,7 @@ import { useShowToast } from '../../context/ToastContext';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useReleaseOrder } from '../../hooks/useOrderActions';
 import { ErrorNotice, OnlineButton } from '../common';
-import { RadioList } from '../door/RadioList';
-import { BottomSheet, Text } from '../ui';
+import { BottomSheet, RadioList, Text } from '../ui';
 
 export function ReleaseSheet({ order, onClose }) {
   const { t } = useTranslation();
