@@ -54,7 +54,7 @@ test("a block: the collector loses sight of the home's orders until it is undone
 
   await recyclerPage.goto('/blocked');
   await clickButton(recyclerPage, 'Unblock Mihai');
-  await clickButton(recyclerPage, 'Unblock');
+  await clickButton(recyclerPage, 'Yes, unblock');
   await expect(getVisibleText(recyclerPage, 'You have not blocked anyone')).toBeVisible();
   await expect(getVisibleText(await openOrderList(), '40 bottles')).toBeVisible();
 });

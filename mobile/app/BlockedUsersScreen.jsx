@@ -37,7 +37,7 @@ function BlockedUserRow({ block }) {
         icon="account-check-outline"
         title={t('door:blocked.confirmTitle', { name })}
         message={t('door:blocked.confirmMessage')}
-        confirmLabel={t('door:blocked.unblock')}
+        confirmLabel={t('door:blocked.confirm')}
         mutation={deletion}
         onConfirm={() => deletion.mutate({ id: block.id })}
         onCancel={() => setIsConfirming(false)}

@@ -15,7 +15,7 @@ function AddressDetails({ address: { doorDetails, pickupHours, stairsWithoutLift
   const formatPickupHours = usePickupHoursFormatter();
   const doorText = DOOR_TEXT_FIELDS.filter((name) => doorDetails?.[name])
     .map((name) => `${t(`door:details.fields.${name}`)} ${doorDetails[name]}`)
-    .join(' · ');
+    .join(', ');
   const lines = [
     { icon: 'door', text: doorText },
     { icon: 'phone-outline', text: doorDetails?.phone && formatPhone(doorDetails.phone) },

@@ -127,7 +127,7 @@ describe('blocking', () => {
     await backend.sendRequest(recycler, 'POST', `/orders/${order.id}/block`);
     await renderApp({ backend, user: recycler, route: 'BlockedUsers' });
     await pressButton('Unblock Mihai');
-    await pressButton('Unblock');
+    await pressButton('Yes, unblock');
     expect(await screen.findByText('You have not blocked anyone')).toBeOnTheScreen();
   });
 });

@@ -43,6 +43,17 @@ describe('ratings', () => {
     assert.deepEqual(countOutcomes(responses), { ok: 1, already_rated: 1 });
   });
 
+  it("does not deadlock with the deletion of the recycler's account", async () => {
+    for (let attempt = 0; attempt < 5; attempt += 1) {
+      const { recycler, collector, order } = await createCompletedOrder(server);
+      const responses = await Promise.all([
+        recycler.delete('/me?forfeitBani=800'),
+        sendRating(collector, order, 5),
+      ]);
+      assert.deepEqual(countOutcomes(responses), { ok: 2 });
+    }
+  });
+
   it('shows no average after two ratings', async () => {
     assert.equal((await fetchReputationAfter([5, 4])).ratingAverage, null);
   });

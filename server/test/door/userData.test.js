@@ -21,7 +21,8 @@ const listTexts = ({ messages }) => messages.map((message) => message.text);
 
 /** A completed order whose parties wrote to, reported and blocked each other. */
 async function createOrderWithPersonalData() {
-  const { recycler, collector, order } = await createPickedUpOrder(server);
+  const collector = await server.createCollector({ balanceBani: 10_00 });
+  const { recycler, order } = await createPickedUpOrder(server, { collector });
   assertSuccess(await recycler.post('/addresses', ADDRESS_FIELDS));
   await sendText(recycler, order, 'Second gate on the left');
   await sendText(collector, order, 'Found it');
@@ -36,9 +37,8 @@ async function createOrderWithPersonalData() {
 
 async function deleteParty(role) {
   const parties = await createOrderWithPersonalData();
-  // Deletion waits for a balance that can be withdrawn.
-  await server.context.models.User.update({ balanceBani: 0 }, { where: { id: parties[role].id } });
-  assertSuccess(await parties[role].delete('/me'));
+  const { balanceBani } = assertSuccess(await parties[role].get('/me'));
+  assertSuccess(await parties[role].delete('/me', { query: { forfeitBani: balanceBani } }));
   return parties;
 }
 

@@ -5,10 +5,10 @@ import { lockUsers } from '../../users/locks.js';
 import { incrementRevisions } from '../../users/revision.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 import { lockOrder, lockParties } from '../orders/locks.js';
-import { assertCanReadThread, getThreadFilter, isThreadOpen } from './threads.js';
+import { getReadableOrder, getThreadFilter, isThreadOpen } from './threads.js';
 
 export const NOTICE_KIND = 'message';
-export const UNREAD_MAIL_DELAY_MS = 5 * MINUTE_MS;
+const UNREAD_MAIL_DELAY_MS = 5 * MINUTE_MS;
 
 function calculateMailTime(now) {
   return new Date(now.getTime() + UNREAD_MAIL_DELAY_MS);
@@ -66,8 +66,7 @@ export async function sendMessage(context, { orderId, userId, text, phrase }) {
 /** Marks the user's received messages as read, up to and including `messageId`. */
 export async function markMessagesRead(context, { orderId, userId, messageId }) {
   const { Message, Notification } = context.models;
-  const order = await lockOrder(context, orderId);
-  assertCanReadThread(order, userId);
+  const order = await getReadableOrder(context, { orderId, userId });
   const unreadFilter = getUnreadFilter(order, userId);
   const lastReadMessage = await Message.findOne({ where: { ...unreadFilter, id: messageId } });
   if (!lastReadMessage) return;

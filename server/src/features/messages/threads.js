@@ -19,9 +19,13 @@ function canReadThread(order, userId) {
   return canSeeAddress({ role: getOrderRole(order, userId), status: order.status });
 }
 
-export function assertCanReadThread(order, userId) {
+/** Returns the order, or throws unless `userId` may read its thread. */
+export async function getReadableOrder({ models }, { orderId, userId }) {
+  const order = await models.Order.findByPk(orderId, { raw: true });
+  if (!order) throw new RuleError('order_not_found');
   assertOrderParty(order, userId);
   if (!canReadThread(order, userId)) throw new RuleError('forbidden');
+  return order;
 }
 
 /** A block closes the thread for both parties, and looks the same as any other closed thread. */
@@ -42,12 +46,8 @@ export function toMessageView(message, { userId, language }) {
 }
 
 export async function getThread(context, { orderId, userId, language }) {
-  const { Message, Order } = context.models;
-  const order = await Order.findByPk(orderId, { raw: true });
-  if (!order) throw new RuleError('order_not_found');
-  assertCanReadThread(order, userId);
-
-  const messages = await Message.findAll({
+  const order = await getReadableOrder(context, { orderId, userId });
+  const messages = await context.models.Message.findAll({
     where: getThreadFilter(order),
     order: ['sequence'],
     raw: true,

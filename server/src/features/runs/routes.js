@@ -6,7 +6,7 @@ import { publicOrderSchema } from '../orders/responseSchemas.js';
 import { findNearestReturnPoint } from '../places/returnPoints.js';
 import { suggestRun } from './service.js';
 
-export const SUGGESTION_LIMIT = {
+const SUGGESTION_LIMIT = {
   name: 'run-suggestion',
   points: 120,
   durationSeconds: 60,

@@ -15,8 +15,8 @@ import { blockCounterparty, deleteBlock, listBlocks } from './blocks.js';
 import { rateOrder } from './ratings.js';
 import { reportOrder } from './reports.js';
 
-export const REPORT_LIMIT = { name: 'report', points: 20, durationSeconds: DAY_MS / 1000 };
-export const BLOCK_LIMIT = { name: 'block', points: 20, durationSeconds: DAY_MS / 1000 };
+const REPORT_LIMIT = { name: 'report', points: 20, durationSeconds: DAY_MS / 1000 };
+const BLOCK_LIMIT = { name: 'block', points: 20, durationSeconds: DAY_MS / 1000 };
 
 const claimNumberSchema = z.int().positive().optional().meta({
   description: 'For a recycler: which claim of the order is meant, from 1. Defaults to the latest.',
