@@ -20,7 +20,8 @@ function CurrentUserProvider({ manager, session, children }) {
   const { data: user = null } = useCurrentUserQuery({ enabled: isSignedIn });
   const value = useMemo(() => {
     const { signIn, signOut, endSession } = manager;
-    return { isSignedIn, user, userStore: session.userStore, signIn, signOut, endSession };
+    const { userStore, hasSignedOut } = session;
+    return { isSignedIn, hasSignedOut, user, userStore, signIn, signOut, endSession };
   }, [isSignedIn, manager, session, user]);
   return <SessionContext value={value}>{children}</SessionContext>;
 }
@@ -44,7 +45,7 @@ export function SessionProvider({ children }) {
   );
 }
 
-/** Returns `{ isSignedIn, user, userStore, signIn, signOut, endSession }`. */
+/** Returns `{ isSignedIn, hasSignedOut, user, userStore, signIn, signOut, endSession }`. */
 export function useSession() {
   return useContext(SessionContext);
 }

@@ -13,6 +13,7 @@ const USER_ID_RECORD = { name: 'sessionUserId', version: 1 };
  */
 export function createSessionManager({ apiClient, tokenStore, fileSharer, deviceStore, onChange }) {
   let session = null;
+  let hasSignedOut = false;
 
   function releaseSession() {
     session?.stopPersisting?.();
@@ -21,7 +22,8 @@ export function createSessionManager({ apiClient, tokenStore, fileSharer, device
 
   function replaceSession(nextSession) {
     releaseSession();
-    session = nextSession;
+    hasSignedOut ||= Boolean(session?.token);
+    session = { ...nextSession, hasSignedOut };
     apiClient.setToken(session.token ?? null);
     onChange(session);
   }

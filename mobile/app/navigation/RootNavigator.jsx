@@ -33,9 +33,9 @@ function PendingUser() {
 
 export default function RootNavigator({ navigationRef }) {
   const theme = useAppTheme();
-  const { isSignedIn, user } = useSession();
+  const { isSignedIn, hasSignedOut, user } = useSession();
   const stage = getSessionStage(user);
-  const linking = useMemo(() => createLinking(stage), [stage]);
+  const linking = useMemo(() => createLinking(stage, hasSignedOut), [stage, hasSignedOut]);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
   if (isSignedIn && !user) return <PendingUser />;

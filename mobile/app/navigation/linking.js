@@ -11,10 +11,12 @@ function createPathConfig(routes) {
 }
 
 /** Creates the deep links of `stage`. A linked screen opens above the initial one, so Back works. */
-export function createLinking(stage) {
+export function createLinking(stage, hasSignedOut) {
   const routes = routesByStage[stage];
   return {
     prefixes: ['naveta://'],
+    // The navigator remounts for each user, and would open the app's launch URL again.
+    ...(hasSignedOut && { getInitialURL: () => null }),
     config: { initialRouteName: routes[0].name, screens: createPathConfig(routes) },
   };
 }

@@ -1,6 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { renderApp } from '../support';
 import { renderSignedIn } from './renderSignedIn';
+
+async function signInNewUser(app) {
+  const { token, ...user } = app.backend.createUser();
+  await act(() => app.getSession().signIn({ token, user }));
+}
 
 function getTabLabels() {
   return screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
@@ -59,4 +65,28 @@ test('Back from a deep link leads to the home screen', async () => {
 test('a deep link to a private screen leads a signed-out user to Welcome', async () => {
   const app = await renderApp({ url: 'naveta://wallet' });
   expect(app.getCurrentRoute().name).toBe('Welcome');
+});
+
+test('a deep link opens once the user has signed in', async () => {
+  const app = await renderApp({ url: 'naveta://notifications' });
+  await signInNewUser(app);
+  expect(app.getCurrentRoute().name).toBe('Notifications');
+});
+
+test("one user's deep link does not open for the next user", async () => {
+  const app = await renderSignedIn({}, { url: 'naveta://notifications' });
+  await act(() => app.getSession().signOut());
+  await signInNewUser(app);
+  expect(app.getCurrentRoute().name).toBe('Home');
+});
+
+test.each(['Help', 'Wallet'])("Android's back button leads from %s to the map", async (route) => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const app = await renderSignedIn({ activeRole: 'collector' }, { route });
+
+  await act(async () =>
+    addListener.mock.calls.findLast(([, handleBackPress]) => handleBackPress()),
+  );
+
+  expect(app.getCurrentRoute().name).toBe('Map');
 });

@@ -1,5 +1,5 @@
 import { MINUTE_MS, RuleError } from '@naveta/rules';
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { PROBE_INTERVAL_MS } from '../../services/connectivity';
 import { advanceTime, createFakeBackend, renderApp } from '../support';
 import { renderSignedIn } from './renderSignedIn';
@@ -94,4 +94,15 @@ test('a screen with no cached data says that it waits for the connection', async
   await app.setOffline(true);
   await app.navigate('Progress');
   expect(screen.getByText('No connection')).toBeOnTheScreen();
+});
+
+test('a pull to refresh that fails says so', async () => {
+  const { backend } = await renderProgress();
+  backend.overrideRoute('GET /progress', () => {
+    throw new RuleError('internal_error');
+  });
+
+  await act(() => screen.getByTestId('screen-scroll').props.refreshControl.props.onRefresh());
+
+  expect(screen.getByTestId('toast')).toHaveAccessibleName(/went wrong on our side/);
 });
