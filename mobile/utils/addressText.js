@@ -68,14 +68,16 @@ function createLabelMatcher({ label, precision }) {
   };
 }
 
+/** Completes the locality at the end of the text. Text that names it earlier stays as typed. */
 function completeLocality(typedText, place) {
   const tokens = splitTokens(typedText);
   const matchToken = createLabelMatcher(place);
-  const typedCount = tokens.length;
-  while (tokens.length > 0 && matchToken(tokens.at(-1), tokens.at(-2))) tokens.pop();
+  const cutIndex =
+    tokens.findLastIndex((token, index) => !matchToken(token, tokens[index - 1])) + 1;
   const [name] = place.label.split(',');
-  if (tokens.length === typedCount && containsAllWords(typedText, name)) return typedText;
-  return [joinTokens(tokens), place.label].filter(Boolean).join(', ');
+  const endsWithName = containsAllWords(joinTokens(tokens.slice(cutIndex)), name);
+  if (containsAllWords(typedText, name) && !endsWithName) return typedText;
+  return [joinTokens(tokens.slice(0, cutIndex)), place.label].filter(Boolean).join(', ');
 }
 
 function completeStreet(typedText, place) {

@@ -1,7 +1,9 @@
 import Supercluster from 'supercluster';
 import { calculateViewBounds, TILE_SIZE } from './mapCamera';
 
-const CLUSTER_RADIUS_POINTS = 58;
+/** A sparse map merges only pins that would overlap; a dense one also needs space between them. */
+const CLUSTER_RADIUS_POINTS = { sparse: 46, dense: 62 };
+const MAX_SPARSE_ORDER_COUNT = 100;
 /** Public coordinates are about 100 m apart, so only orders that share them cluster at this zoom. */
 const MAX_CLUSTER_ZOOM = 17;
 /** Groups just outside the viewport are included, so that a short drag reveals no gap. */
@@ -16,7 +18,7 @@ export function createClusterIndex({ orders, clusters }) {
   });
   return new Supercluster({
     extent: TILE_SIZE,
-    radius: CLUSTER_RADIUS_POINTS,
+    radius: CLUSTER_RADIUS_POINTS[orders.length > MAX_SPARSE_ORDER_COUNT ? 'dense' : 'sparse'],
     maxZoom: MAX_CLUSTER_ZOOM,
     map: ({ count, capped, orders: groupOrders }) => ({ count, capped, orders: groupOrders }),
     reduce(total, part) {

@@ -55,7 +55,7 @@ export function Basemap({ map, colors }) {
     const view = { map, bounds, colors, renderer };
     const hasStreets = streets?.length > 0;
     const layers = [
-      ...createLocalityAreas(view, localities ?? []),
+      ...createLocalityAreas(view, localities ?? [], { isShaded: !hasStreets }),
       ...(hasStreets ? createStreetLines(view, streets) : createGraticule(view)),
       ...createLabels(view, localities ?? [], streets ?? []),
     ];

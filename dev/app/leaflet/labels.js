@@ -1,6 +1,8 @@
 import Leaflet from 'leaflet';
+import { estimateRadiusMeters } from './shapes';
 
 const MAX_LABEL_COUNT = 70;
+const CORNER_POSITION = { x: 0.2, y: 0.2 };
 const LABEL_MARGIN = 10;
 const CHARACTER_WIDTH_RATIO = 0.56;
 const MIN_STREET_ZOOM = { major: 13.5, minor: 15 };
@@ -21,6 +23,15 @@ function estimateWidth({ name, fontSize }) {
 function describeLocality(map, { name, lat, lng, population }) {
   const style = LOCALITY_STYLES.find(({ minPopulation }) => population >= minPopulation);
   return { ...style, name, center: map.latLngToContainerPoint([lat, lng]), angle: 0 };
+}
+
+/** Names the locality that the view lies in, for a view too close to hold its centre. */
+function describeEnclosingLocality(map, localities) {
+  const locality = localities.find(
+    (candidate) => map.getCenter().distanceTo(candidate) < estimateRadiusMeters(candidate),
+  );
+  if (!locality) return [];
+  return [{ ...describeLocality(map, locality), center: map.getSize().scaleBy(CORNER_POSITION) }];
 }
 
 /** Returns a candidate label for each straight stretch that can hold the name, longest first. */
@@ -87,5 +98,7 @@ export function createLabels({ map }, localities, streets) {
     ...localities.map((locality) => describeLocality(map, locality)),
     ...labelledStreets.flatMap((street) => describeStreet(map, street)),
   ];
-  return selectLabels(map, candidates).map((label) => createLabelMarker(map, label));
+  const labels = selectLabels(map, candidates);
+  if (labels.length === 0) labels.push(...describeEnclosingLocality(map, localities));
+  return labels.map((label) => createLabelMarker(map, label));
 }

@@ -21,16 +21,17 @@
 
 .map-frame .leaflet-container .leaflet-control-attribution,
 .map-frame .leaflet-control-scale-line {
-  background: none;
+  background: color-mix(in srgb, var(--map-label-halo) 85%, transparent);
   color: var(--map-label);
   font-size: 10px;
   line-height: 12px;
-  text-shadow: 0 0 3px var(--map-label-halo);
+  text-shadow: none;
 }
 
 .map-frame .leaflet-control-attribution {
   max-width: 112px;
-  padding: 0;
+  padding: 1px 3px;
+  border-radius: 3px;
   text-align: right;
 }
 

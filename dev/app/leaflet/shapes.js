@@ -10,11 +10,11 @@ const TOWN_BAND_FRACTIONS = [0.7, 0.45, 0.25, 0.1];
 const MIN_TOWN_POPULATION = 10_000;
 
 /** The data has no outlines, so a locality is a disc whose area grows with its population. */
-function estimateRadiusMeters({ population }) {
+export function estimateRadiusMeters({ population }) {
   return Math.max(350, 26 * population ** 0.4);
 }
 
-export function createLocalityAreas({ colors, renderer }, localities) {
+export function createLocalityAreas({ colors, renderer }, localities, { isShaded }) {
   const createDisc = (locality, radiusFraction, style) =>
     Leaflet.circle(locality, {
       radius: estimateRadiusMeters(locality) * radiusFraction,
@@ -24,8 +24,10 @@ export function createLocalityAreas({ colors, renderer }, localities) {
     });
   const outlineStyle = { color: colors.buildingEdge, weight: 2, fill: false };
   const fillStyle = { fillColor: colors.builtUp, fillOpacity: 1, stroke: false };
-  const centerStyle = { fillColor: colors.cityCenter, fillOpacity: 0.08, stroke: false };
-  const towns = localities.filter(({ population }) => population >= MIN_TOWN_POPULATION);
+  const centerStyle = { fillColor: colors.cityCenter, fillOpacity: 0.11, stroke: false };
+  const towns = localities.filter(
+    ({ population }) => isShaded && population >= MIN_TOWN_POPULATION,
+  );
   return [
     // The fills cover the inner outlines, so overlapping discs merge into one shape.
     ...localities.map((locality) => createDisc(locality, 1, outlineStyle)),

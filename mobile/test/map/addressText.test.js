@@ -9,6 +9,7 @@ test.each([
   ['Calea București 5, bucuresti', 'București', 'Calea București 5, București'],
   ['Str. Zorilor 3, sc. B', 'Brașov', 'Str. Zorilor 3, sc. B, Brașov'],
   ['Iasi, str. Păcurari 12', 'Iași', 'Iasi, str. Păcurari 12'],
+  ['București, strada Bucovina', 'București', 'București, strada Bucovina'],
   ['nr.349, Poienile Iz', 'Poienile Izei, Maramureș', 'nr.349, Poienile Izei, Maramureș'],
 ])('"%s" with the locality "%s" becomes "%s"', (typedText, label, expected) => {
   expect(completeAddress(typedText, { label, precision: 'locality' })).toBe(expected);
