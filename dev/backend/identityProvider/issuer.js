@@ -4,6 +4,7 @@ import express from 'express';
 import Provider, { interactionPolicy } from 'oidc-provider';
 
 import { renderLoginPage } from './loginPage.js';
+import { MapAdapter } from './MapAdapter.js';
 
 const LIFETIME_SECONDS = 3600;
 const EXPIRING_MODELS = [
@@ -38,6 +39,7 @@ function readAccount(form) {
 export function createIssuer({ title, issuerUrl, client, getClaims, configuration }) {
   const accounts = new Map();
   const provider = new Provider(issuerUrl, {
+    adapter: MapAdapter,
     clients: [{ ...client, token_endpoint_auth_method: 'client_secret_post' }],
     jwks: { keys: [signingKey.export({ format: 'jwk' })] },
     // The browser never sends the session cookie back, so every sign-in asks for an account.

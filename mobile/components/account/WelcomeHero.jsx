@@ -61,7 +61,11 @@ export function WelcomeHero() {
         >
           {t('account:welcome.headline')}
         </Text>
-        <Text color="onHeaderSecondary" maxFontSizeMultiplier={1.6}>
+        <Text
+          variant={isTall ? 'body' : 'caption'}
+          color="onHeaderSecondary"
+          maxFontSizeMultiplier={1.6}
+        >
           {t('account:welcome.pitch', {
             rewardBani: calculateReward(1),
             profitBani: calculateProfit(1),
