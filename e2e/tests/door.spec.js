@@ -75,7 +75,7 @@ test('a three-stop run goes from suggestion to payment', async ({ server, openAp
   for (const { recycler, order } of stops) {
     const nextStop = page.getByRole('group', { name: 'Stop 1' });
     await expect(nextStop).toContainText(order.addressText);
-    await clickButton(nextStop, 'Open order');
+    await clickButton(nextStop, 'See order');
     await clickButton(page, 'Picked up');
     await page.getByRole('textbox', { name: 'Actual count' }).fill(String(order.declaredCount));
     await clickButton(page, 'Confirm pickup');

@@ -76,6 +76,7 @@ const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.md,
     backgroundColor: colors.accent,
   },

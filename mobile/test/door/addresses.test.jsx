@@ -24,7 +24,7 @@ it('lists a new address with its door details and hours', async () => {
   await pressButton('Add an address');
   await enterText('Pickup address', 'Strada Lipscani 21');
   await enterText('Flat', '7');
-  fireEvent(screen.getByRole('switch', { name: 'Only at certain hours' }), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Only at certain hours'), 'valueChange', true);
   await pressButton('End an hour later');
   await pressButton('Save');
   expect(await screen.findByText('Flat 7')).toBeOnTheScreen();
