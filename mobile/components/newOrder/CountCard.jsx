@@ -11,7 +11,7 @@ import { useCreateValidator } from '../../hooks/useErrorMessage';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyleHook } from '../../styles';
 import { stepBottleCount } from '../../utils/orderFormValues';
-import { Button, Card, Column, FieldError, IconButton, Input, Row, Text } from '../ui';
+import { Button, Card, Column, Row, Stepper, Text } from '../ui';
 
 function RewardRow({ count }) {
   const { t } = useTranslation();
@@ -50,40 +50,25 @@ export function CountCard({ control }) {
 
   return (
     <Card>
-      <Column gap="sm">
-        <Text variant="label">{t('map:form.count.label')}</Text>
-        <Row>
-          <IconButton
-            variant="tonal"
-            icon="minus"
-            label={t('map:form.count.decrease')}
-            disabled={count === DECLARED_COUNT_RANGE.min}
-            onPress={() => stepCount(-1)}
-          />
-          <Input
-            large
-            hideLabel
-            ref={field.ref}
-            label={t('map:form.count.label')}
-            accessibilityHint={fieldState.error?.message}
-            placeholder={`${DECLARED_COUNT_RANGE.min}–${DECLARED_COUNT_RANGE.max}`}
-            inputMode="numeric"
-            value={field.value}
-            onChangeText={field.onChange}
-            onBlur={field.onBlur}
-            style={styles.field}
-            inputStyle={[styles.input, field.value === '' && styles.blankInput]}
-          />
-          <IconButton
-            variant="tonal"
-            icon="plus"
-            label={t('map:form.count.increase')}
-            disabled={count === DECLARED_COUNT_RANGE.max}
-            onPress={() => stepCount(1)}
-          />
-        </Row>
-        <FieldError message={fieldState.error?.message} />
-      </Column>
+      <Stepper
+        ref={field.ref}
+        label={t('map:form.count.label')}
+        placeholder={`${DECLARED_COUNT_RANGE.min}–${DECLARED_COUNT_RANGE.max}`}
+        value={field.value}
+        error={fieldState.error?.message}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        decrease={{
+          label: t('map:form.count.decrease'),
+          disabled: count === DECLARED_COUNT_RANGE.min,
+          onPress: () => stepCount(-1),
+        }}
+        increase={{
+          label: t('map:form.count.increase'),
+          disabled: count === DECLARED_COUNT_RANGE.max,
+          onPress: () => stepCount(1),
+        }}
+      />
       <RewardRow count={count ?? 0} />
       <Button
         compact
@@ -98,9 +83,6 @@ export function CountCard({ control }) {
 }
 
 const useStyles = createStyleHook(({ tones, radii, spacing }) => ({
-  field: { flex: 1 },
-  input: { textAlign: 'center', paddingVertical: spacing.sm },
-  blankInput: { fontWeight: '300' },
   reward: {
     paddingHorizontal: spacing.md,
     paddingVertical: 10,

@@ -112,6 +112,6 @@ export async function submitOrder(app) {
 }
 
 export async function turnOnSwitch(name) {
-  const control = await screen.findByRole('switch', { name });
+  const control = await screen.findByLabelText(name);
   await act(async () => fireEvent(control, 'valueChange', true));
 }
