@@ -54,9 +54,9 @@ it('leaves out claimed and cancelled orders', async () => {
 
 it('minCount keeps orders of that size or more', async () => {
   const oradea = { lat: 47.05, lng: 21.92 };
-  for (const declaredCount of [49, 50, 51])
+  for (const declaredCount of [149, 150, 250])
     await createOpenOrder(server, { ...oradea, declaredCount });
-  assert.deepEqual(await fetchValues({ ...oradea, minCount: 50 }, 'declaredCount'), [50, 51]);
+  assert.deepEqual(await fetchValues({ ...oradea, minCount: 150 }, 'declaredCount'), [150, 250]);
 });
 
 it('availableNow keeps orders within their hours and orders with none', async () => {

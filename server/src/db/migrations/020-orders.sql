@@ -54,6 +54,11 @@ CREATE TABLE orders (
     CHECK ((final_count IS NOT NULL) = (status = 'completed'))
 );
 CREATE INDEX orders_map ON orders USING gist (map_point) WHERE status = 'open';
+-- Large orders are rare: without these, a map filtered to them would read the whole country.
+CREATE INDEX orders_map_100 ON orders USING gist (map_point)
+  WHERE status = 'open' AND declared_count >= 100;
+CREATE INDEX orders_map_200 ON orders USING gist (map_point)
+  WHERE status = 'open' AND declared_count >= 200;
 CREATE INDEX orders_recycler ON orders (recycler_id, ended_at, id);
 CREATE INDEX orders_collector ON orders (collector_id, ended_at, id) WHERE collector_id IS NOT NULL;
 CREATE INDEX orders_deadline ON orders (deadline_at) WHERE deadline_at IS NOT NULL;
