@@ -146,6 +146,10 @@ describe('ranking', () => {
     assert.deepEqual(await listLabels('Brașov', BUCHAREST), ['Brașov', 'Strada Brașov, București']);
   });
 
+  it('reads a town before another town as a street', async () => {
+    assert.equal((await findFirstPlace('Brașov, București')).label, 'Strada Brașov, București');
+  });
+
   it('prefers a village to a street of its name that lacks the house', async () => {
     assert.equal((await findFirstPlace('Rășinari 176')).label, 'Rășinari, jud. Sibiu');
   });
@@ -168,6 +172,7 @@ describe('precision', () => {
     ['an unknown street', 'Strada Zorelelor 3, București', 'locality'],
     ['a street that only another town has', 'Calea Victoriei 25, Iași', 'locality'],
     ['another given name', 'Strada Ion Eminescu 5, București', 'locality'],
+    ['another initial', 'Strada I. Eminescu 5, București', 'locality'],
     ['two typos', 'Strada Eroilro de la Tsia 8, București', 'locality'],
   ]) {
     it(`is ${expectedPrecision} for ${description}`, async () => {

@@ -47,10 +47,11 @@ function toResult({ kind, locality }, score, isConclusive = false) {
   return { locality, score, isExact: kind === 'exact', isConclusive };
 }
 
-function rateMention(match, span, { street, unknownPhrases, houseNumber }, position) {
+function rateMention(match, span, { street, mentions, unknownPhrases, houseNumber }, position) {
   const score = scoreAsOnlyResult(match, span, position);
   const coversPhrase = span.isWhole || span.remainingCounty !== undefined;
-  if (street || !coversPhrase || unknownPhrases.length > 0) {
+  const hasOtherNames = unknownPhrases.length > 0 || mentions.some(({ key }) => key !== span.key);
+  if (street || !coversPhrase || hasOtherNames) {
     return toResult(match, score + WEIGHTS.localityAsFallback);
   }
   return toResult(match, houseNumber ? scoreAsNumberedLocality(match, position) : score, true);

@@ -64,7 +64,9 @@ export function scoreStreetName(typed, named, corrections) {
     corrections,
   );
   const addedWords = addedTokens.filter((token) => !isMinorWord(token));
+  const addsInitial = addedTokens.some((token) => isInitial(token) && token.isDotted);
   const isOtherStreet =
+    (addsInitial && omittedTokens.some(isGivenName)) ||
     matchKinds.filter((kind) => kind === 'typo').length > 1 ||
     !addedWords.every(isGivenName) ||
     (addedWords.length > 0 && !omittedTokens.every(isMinorWord));
