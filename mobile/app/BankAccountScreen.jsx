@@ -1,14 +1,13 @@
-import { formatIban, parseIban, parseText, TEXT_FIELDS } from '@naveta/rules';
+import { formatIban, parseIban } from '@naveta/rules';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ProfileForm } from '../components/account/ProfileForm';
-import { OnlineButton, TextField } from '../components/common';
+import { OnlineButton } from '../components/common';
 import { Notice } from '../components/ui';
+import { HolderNameField, parseHolderName } from '../components/wallet/HolderNameField';
 import { IbanField } from '../components/wallet/IbanField';
 import { useSession } from '../context/SessionContext';
 import { useUpdateUser } from '../hooks/useUpdateUser';
-
-const parseHolderName = (text) => parseText(text, TEXT_FIELDS.holderName);
 
 export default function BankAccountScreen() {
   const { t } = useTranslation();
@@ -31,18 +30,7 @@ export default function BankAccountScreen() {
       onSubmit={submitAccount}
     >
       <IbanField control={control} name="iban" />
-      <TextField
-        control={control}
-        name="holderName"
-        label={t('account:bank.holder')}
-        hint={t('account:bank.holderHint')}
-        parse={parseHolderName}
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
-        returnKeyType="done"
-        onSubmitEditing={submitAccount}
-      />
+      <HolderNameField control={control} onSubmitEditing={submitAccount} />
 
       <Notice icon="shield-check-outline" message={t('account:bank.notice')} />
       {user.iban && (

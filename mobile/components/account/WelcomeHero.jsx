@@ -16,15 +16,17 @@ function LanguageSwitch() {
   const styles = useStyles();
   const { language, setLanguagePreference } = usePreferences();
   const otherLanguage = language === 'ro' ? 'en' : 'ro';
+  const languageCode = otherLanguage.toUpperCase();
+  const languageName = t(`account:language.options.${otherLanguage}`);
   return (
     <Touchable
-      aria-label={t(`account:language.options.${otherLanguage}`)}
+      aria-label={`${languageCode}, ${languageName}`}
       onPress={() => setLanguagePreference(otherLanguage)}
       style={styles.languageSwitch}
     >
       <Icon name="web" size={18} color="onHeader" />
       <Text variant="label" color="onHeader" maxFontSizeMultiplier={1.2}>
-        {otherLanguage.toUpperCase()}
+        {languageCode}
       </Text>
     </Touchable>
   );

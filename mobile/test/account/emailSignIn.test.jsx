@@ -54,7 +54,7 @@ describe('Welcome', () => {
 
   test('opens the terms in the chosen language', async () => {
     await renderApp();
-    await pressButton('Română');
+    await pressButton('RO, Română');
     await userEvent.press(await screen.findByRole('link', { name: 'Termeni' }));
     expect(openBrowserAsync).toHaveBeenCalledWith('https://api.naveta.test/terms?lang=ro');
   });
