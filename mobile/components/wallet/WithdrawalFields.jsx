@@ -3,8 +3,6 @@ import {
   formatAmount,
   parseAmount,
   parseIban,
-  parseText,
-  TEXT_FIELDS,
   WITHDRAWAL_FEE_BANI,
   WITHDRAWAL_RANGE,
 } from '@naveta/rules';
@@ -14,11 +12,11 @@ import { usePreferences } from '../../context/PreferencesContext';
 import { useCreateValidator } from '../../hooks/useErrorMessage';
 import { TextField } from '../common';
 import { Card, ChoiceChip, Row } from '../ui';
+import { HolderNameField, parseHolderName } from './HolderNameField';
 import { IbanField } from './IbanField';
 import { WithdrawalTotals } from './WithdrawalDetails';
 
 const parseWithdrawalAmount = (text) => parseAmount(text, WITHDRAWAL_RANGE);
-const parseHolderName = (text) => parseText(text, TEXT_FIELDS.holderName);
 
 /** Turns the values of a valid form into the body of the request. */
 export function buildWithdrawalRequest({ amount, iban, holderName }) {
@@ -77,18 +75,7 @@ export function WithdrawalFields({ form, availableBani, onSubmit }) {
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('holderName')}
         />
-        <TextField
-          control={control}
-          name="holderName"
-          label={t('wallet:withdraw.holderName')}
-          hint={t('wallet:withdraw.holderNameHint')}
-          parse={parseHolderName}
-          autoCapitalize="words"
-          autoComplete="name"
-          autoCorrect={false}
-          enterKeyHint="done"
-          onSubmitEditing={() => onSubmit()}
-        />
+        <HolderNameField control={control} onSubmitEditing={() => onSubmit()} />
       </Card>
     </>
   );
