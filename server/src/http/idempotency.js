@@ -18,6 +18,10 @@ const SELECT_KEY_SQL = `
 const SAVE_OUTCOME_SQL = `
   UPDATE idempotency_keys SET outcome = $outcome WHERE user_id = $userId AND key = $key`;
 
+export function acceptsIdempotencyKey(route) {
+  return route.method === 'post' && Boolean(route.write) && !route.isPublic;
+}
+
 /** A refusal is an outcome too: its writes roll back to a savepoint and the key is kept. */
 async function captureOutcome(context, write) {
   try {

@@ -5,7 +5,7 @@ import express from 'express';
 
 import { runInTransaction } from '../db/transactions.js';
 import { findCaller } from '../users/sessions.js';
-import { runIdempotently } from './idempotency.js';
+import { acceptsIdempotencyKey, runIdempotently } from './idempotency.js';
 import { getRequestLanguage } from './language.js';
 import { PUBLIC_LIMIT, READ_LIMIT, WRITE_LIMIT } from './rateLimits.js';
 import { validateRequest } from './validate.js';
@@ -33,7 +33,7 @@ function consumeRateLimit({ rateLimiter }, route, { caller, request }) {
 async function executeWrite(context, route, input) {
   const write = () => route.write(context, input);
   const key = input.request.headers['idempotency-key'];
-  if (!input.caller || key === undefined) {
+  if (key === undefined || !acceptsIdempotencyKey(route)) {
     return { result: await runInTransaction(context, write), isReplay: false };
   }
   const request = [route.method, route.path, input.params, input.body];

@@ -3,7 +3,7 @@ import { ERRORS } from '@naveta/rules';
 import { z } from 'zod';
 
 import { listRoutes } from './createApp.js';
-import { IDEMPOTENCY_KEY_PATTERN } from './idempotency.js';
+import { IDEMPOTENCY_KEY_PATTERN, acceptsIdempotencyKey } from './idempotency.js';
 
 export const OPENAPI_FILE = new URL('../../../docs/openapi.json', import.meta.url);
 
@@ -37,7 +37,7 @@ function describeRoute(route) {
     request: {
       params: route.params,
       query: route.query,
-      headers: route.write && !route.isPublic ? idempotencyHeadersSchema : undefined,
+      headers: acceptsIdempotencyKey(route) ? idempotencyHeadersSchema : undefined,
       body: route.body && { content: describeContent(route.body, route.bodyType) },
     },
     responses: {

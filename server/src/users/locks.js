@@ -19,9 +19,13 @@ export async function lockUsers({ models }, userIds) {
   return new Map(users.map((user) => [user.id, user]));
 }
 
+export async function lockUser(context, userId) {
+  return (await lockUsers(context, [userId])).get(userId);
+}
+
 /** Locks the caller. Throws if the account was deleted while the request was in flight. */
 export async function lockCaller(context, userId) {
-  const user = (await lockUsers(context, [userId])).get(userId);
+  const user = await lockUser(context, userId);
   if (user.deletedAt) throw new RuleError('unauthorized');
   return user;
 }

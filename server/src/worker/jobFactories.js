@@ -1,7 +1,6 @@
 import { MINUTE_MS } from '@naveta/rules';
-import { Transaction } from 'sequelize';
+import { ConnectionError, Transaction } from 'sequelize';
 
-import { isTransientDatabaseError } from '../db/connect.js';
 import { executeStatement } from '../db/query.js';
 import { runInTransaction } from '../db/transactions.js';
 
@@ -39,7 +38,7 @@ export function createRowJob({ name, modelName, getDueFilter, sortAttribute, pro
       try {
         if (await runInTransaction(context, () => processIfDue(context, id))) processedCount += 1;
       } catch (error) {
-        if (isTransientDatabaseError(error)) throw error;
+        if (error instanceof ConnectionError) throw error;
         context.logger.error({ error, id }, 'job failed on a row');
       }
     }
