@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import { loadLocalities } from '../../src/features/places/localities/loadLocalities.js';
+import { tokenizeName } from '../../src/features/places/text/tokenize.js';
+import { MARKERS } from '../../src/features/places/text/vocabulary.js';
 import { assertError } from '../support/assertions.js';
 import { startTestServer } from '../support/testServer.js';
 import { BUCHAREST, CLUJ, createGeoClient } from './geoClient.js';
@@ -66,11 +68,26 @@ describe('locality search', () => {
     ['Floresti, GJ', 'Florești, jud. Gorj'],
     ['jud. Giurgiu Floresti', 'Florești, jud. Giurgiu'],
     ['Bârlad, Vaslui', 'Bârlad, jud. Vaslui'],
+    ['poarta alba', 'Poarta Albă, jud. Constanța'],
+    ['mamaia sat', 'Mamaia-Sat, jud. Constanța'],
   ]) {
     it(`finds ${expectedLabel} first for "${query}"`, async () => {
       assert.equal((await findFirstPlace(query)).label, expectedLabel);
     });
   }
+
+  it('finds every locality whose name holds a marker word', async () => {
+    const localities = await server.selectRows('SELECT name FROM places.localities');
+    const names = localities
+      .map(({ name }) => name)
+      .filter((name) => tokenizeName(name).some((token) => MARKERS.has(token.folded)));
+    const places = await Promise.all(names.map((name) => findFirstPlace(`Str. Morii 5, ${name}`)));
+    assert.ok(names.includes('Câmpulung la Tisa'));
+    assert.deepEqual(
+      places.map((place) => place?.areaText),
+      names,
+    );
+  });
 
   it('lists namesake villages by county, the nearer first', async () => {
     const labels = await listLabels('Florești', BUCHAREST);
@@ -105,6 +122,10 @@ describe('an address, with no streets imported', () => {
     ['Str. Florilor 5, Berceni, București', 'București'],
     ['com. Giroc, sat Chișoda, nr. 12', 'Chișoda'],
     ['Rășinari nr. 176', 'Rășinari'],
+    ['com. Sascut sat Pâncești nr. 12', 'Pâncești'],
+    ['Str. Florilor 5, Mamaia Sat jud. Constanța', 'Mamaia-Sat'],
+    ['str florilor 5, com. poarta alba', 'Poarta Albă'],
+    ['Str. Florilor 5, poarta albă, Oradea', 'Oradea'],
   ]) {
     it(`places "${query}" in ${expectedName}, with locality precision`, async () => {
       const { areaText, precision } = await findFirstPlace(query);

@@ -33,6 +33,7 @@ const CORRECTIONS = new Map([
   [665004, { name: 'Târgu Mureș' }],
   [667005, { name: 'Sânmartin' }],
   [682680, { name: 'C.A. Rosetti' }],
+  [663677, { name: 'Valea Lungă' }],
 ]);
 
 /** Second entries for București, Reghin and Vadu Izei. */

@@ -6,6 +6,7 @@ import {
   readHouseNumbers,
   toBlockNumber,
 } from './houseNumber.js';
+import { findLocalityNameTokens } from './localityNames.js';
 import { tokenizeName } from './tokenize.js';
 import {
   COMMEMORATED_YEARS,
@@ -36,6 +37,7 @@ class PhraseReader {
   constructor(tokens, nameNumberCount) {
     this.tokens = tokens;
     this.nameNumberCount = nameNumberCount;
+    this.localityNameTokens = findLocalityNameTokens(tokens);
   }
 
   readAll() {
@@ -43,6 +45,7 @@ class PhraseReader {
       const token = this.tokens[this.index];
       if (token.kind === 'separator') this.readSeparator();
       else if (token.kind === 'number') this.readNumber(token);
+      else if (this.localityNameTokens.has(token)) this.readNameToken();
       else if (this.isEntrance(token)) this.readMarker('detail');
       else if (this.isStreetType(token)) this.readStreetType(token);
       else if (this.isMarker(token)) this.readMarker(MARKERS.get(token.folded));
