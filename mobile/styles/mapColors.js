@@ -1,7 +1,7 @@
 const lightMapColors = {
   land: '#D9EEDC',
   builtUp: '#EEF2EA',
-  cityCenter: '#D8CBA6',
+  cityCenter: '#FFF0CC',
   buildingEdge: '#C9D3CB',
   park: '#CDE9D2',
   water: '#B7DCEB',

@@ -24,7 +24,7 @@ export function createLocalityAreas({ colors, renderer }, localities, { isShaded
     });
   const outlineStyle = { color: colors.buildingEdge, weight: 2, fill: false };
   const fillStyle = { fillColor: colors.builtUp, fillOpacity: 1, stroke: false };
-  const centerStyle = { fillColor: colors.cityCenter, fillOpacity: 0.11, stroke: false };
+  const centerStyle = { fillColor: colors.cityCenter, fillOpacity: 0.14, stroke: false };
   const towns = localities.filter(
     ({ population }) => isShaded && population >= MIN_TOWN_POPULATION,
   );

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../styles';
 import { Screen } from '../common';
+import { ClaimsStrip } from '../orders/ClaimsStrip';
 import { Card, Column, EmptyState, IconTile, Row, Text } from '../ui';
 import { CityChooser } from './CityChooser';
 import { PlacesCredit } from './PlaceSuggestions';
@@ -30,6 +33,7 @@ export function CityPrompt({ location }) {
 
   return (
     <Screen title={t('common:tabs.Map')}>
+      <ClaimsStrip style={styles.claims} />
       <Card>
         <Row>
           <IconTile icon="city-variant-outline" />
@@ -48,3 +52,7 @@ export function CityPrompt({ location }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  claims: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
+});

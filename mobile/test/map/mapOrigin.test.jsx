@@ -46,6 +46,14 @@ test('asks for a city within 8 s when the position never arrives', async () => {
   expect(screen.getByText(CITY_QUESTION)).toBeOnTheScreen();
 });
 
+test("the city prompt shows the collector's claims", async () => {
+  mockDevice({ granted: false });
+  const { backend, user, orders } = createMarket();
+  backend.transitionOrder(orders[0], 'claim', { collector: user });
+  await renderApp({ backend, user });
+  expect(await screen.findByTestId('claim-tile')).toBeOnTheScreen();
+});
+
 test('shows the orders around a typed city', async () => {
   mockDevice({ granted: false });
   await renderApp(createIasiMarket());
