@@ -10,6 +10,7 @@ import {
   readCacheText,
   readStorageText,
   renderOrder,
+  setOrigin,
 } from './support';
 
 const CACHE_WRITE_DELAY_MS = 2000;
@@ -24,6 +25,7 @@ async function renderCachedClaim() {
   const scenario = createScenario('open', { doorDetails: { flat: '12', phone: PHONE } });
   const { backend, recycler, order } = scenario;
   const app = await renderOrder('collector', scenario);
+  await setOrigin(app, { lat: 44.43, lng: 26.1 });
   await pressButton('Claim');
   await screen.findByText(ADDRESS_TEXT);
   await backend.sendRequest(recycler, 'POST', `/orders/${order.id}/messages`, {
