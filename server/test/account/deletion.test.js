@@ -13,6 +13,7 @@ import {
   startAuditedServer,
 } from '../money/support.js';
 import { assertError, assertSuccess } from '../support/assertions.js';
+import { queueBehindUserLock } from '../support/locks.js';
 import {
   ORDER_FIELDS,
   createClaimedOrder,
@@ -22,7 +23,6 @@ import {
   sendClaim,
   sendOrderAction,
 } from '../support/orders.js';
-import { waitUntil } from '../support/waitUntil.js';
 
 const server = await startAuditedServer();
 
@@ -108,66 +108,46 @@ describe('a remainder under 12 RON', () => {
 });
 
 describe('a deletion that races', () => {
-  async function countWaitingQueries() {
-    const sql =
-      "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
-    return (await server.selectRows(sql)).length;
-  }
-
-  /** Queues the requests behind a lock on `user`, in their order, and then releases the lock. */
-  async function raceInOrder(user, requestSenders) {
-    const { sequelize, models } = server.context;
-    const transaction = await sequelize.transaction();
-    await models.User.findByPk(user.id, { transaction, lock: transaction.LOCK.NO_KEY_UPDATE });
-    const responses = [];
-    for (const sendRequest of requestSenders) {
-      responses.push(sendRequest());
-      await waitUntil(async () => (await countWaitingQueries()) === responses.length);
-    }
-    await transaction.commit();
-    return Promise.all(responses);
-  }
-
-  const RIVALS = {
+  const CONCURRENT_REQUESTS = {
     async post() {
       const user = await server.createRecycler({ balanceBani: 10_00 });
-      return { user, sendRival: () => user.post('/orders', ORDER_FIELDS) };
+      return { user, sendRequest: () => user.post('/orders', ORDER_FIELDS) };
     },
     async claim() {
       const user = await server.createCollector({ balanceBani: 10_00 });
       const { order } = await createOpenOrder(server, { collector: user });
-      return { user, sendRival: () => sendClaim(user, order) };
+      return { user, sendRequest: () => sendClaim(user, order) };
     },
     async deposit() {
       const user = await server.createCollector({ balanceBani: 10_00 });
-      return { user, sendRival: () => sendDeposit(user) };
+      return { user, sendRequest: () => sendDeposit(user) };
     },
   };
 
-  for (const [name, prepareRival] of Object.entries(RIVALS)) {
+  for (const [name, prepareRequest] of Object.entries(CONCURRENT_REQUESTS)) {
     it(`a ${name}, and wins, refuses the ${name}`, async () => {
-      const { user, sendRival } = await prepareRival();
-      const [deletion, rival] = await raceInOrder(user, [
+      const { user, sendRequest } = await prepareRequest();
+      const [deletion, response] = await queueBehindUserLock(server, user, [
         () => sendDeletion(user, 10_00),
-        sendRival,
+        sendRequest,
       ]);
-      assert.deepEqual([deletion.status, rival.status], [204, 401]);
+      assert.deepEqual([deletion.status, response.status], [204, 401]);
     });
 
     it(`a ${name}, and loses, must wait`, async () => {
-      const { user, sendRival } = await prepareRival();
-      const [rival, deletion] = await raceInOrder(user, [
-        sendRival,
+      const { user, sendRequest } = await prepareRequest();
+      const [response, deletion] = await queueBehindUserLock(server, user, [
+        sendRequest,
         () => sendDeletion(user, 10_00),
       ]);
-      assertSuccess(rival);
+      assertSuccess(response);
       assert.equal(deletion.status, 422);
     });
   }
 
   it('a saved address, and wins, stores no address', async () => {
     const user = await server.createRecycler();
-    await raceInOrder(user, [
+    await queueBehindUserLock(server, user, [
       () => sendDeletion(user),
       () => user.post('/addresses', ORDER_FIELDS),
     ]);
@@ -176,7 +156,7 @@ describe('a deletion that races', () => {
 
   it("the counterparty's rating does not deadlock", async () => {
     const { recycler, collector, order } = await createCompletedOrder(server);
-    const responses = await raceInOrder(recycler, [
+    const responses = await queueBehindUserLock(server, recycler, [
       () => sendDeletion(recycler, 8_00),
       () => sendOrderAction(collector, order, 'rating', { rating: 5 }),
     ]);

@@ -15,14 +15,15 @@ export async function notifyIbanChange(context, user, iban) {
 /** `changes` is the validated body of PATCH /me. */
 export async function updateProfile(context, userId, changes) {
   const { displayName, activeRole, iban } = changes;
-  const listAffectedUserIds = async () =>
-    displayName ? [userId, ...(await listCounterpartyIds(context, userId))] : [userId];
+  // Listed once, since locking a counterparty after the caller could deadlock. One whose claim
+  // commits meanwhile sees the new name with the order's next change.
+  const counterpartyIds = displayName ? await listCounterpartyIds(context, userId) : [];
+  const affectedUserIds = [userId, ...counterpartyIds];
 
-  await lockUsers(context, await listAffectedUserIds());
+  await lockUsers(context, affectedUserIds);
   const user = await lockCaller(context, userId);
   if (activeRole && activeRole !== user.activeRole) await assertCanLeaveRole(context, user);
   if (iban !== undefined) await notifyIbanChange(context, user, iban);
   await user.update(changes);
-  // Listed again, since a claim can have committed while this transaction waited for its locks.
-  await incrementRevisions(context, await listAffectedUserIds());
+  await incrementRevisions(context, affectedUserIds);
 }
