@@ -139,6 +139,51 @@ describe('operator.close_deposit', () => {
   });
 });
 
+describe('a charge that appears after its deposit failed', () => {
+  async function reportStatus(deposit, status) {
+    server.gateway.updatePayment(deposit.id, { status });
+    await server.gateway.sendWebhook(deposit.id);
+    await server.runJobs();
+  }
+
+  async function createClosedDeposit() {
+    const fault = { payment: { status: 'partially_captured' } };
+    const { deposit } = await createDeposit(server, { fault });
+    await applyDecision(server, 'close_deposit', deposit.id, 'Refunded at the gateway');
+    return deposit;
+  }
+
+  async function assertListedUncredited(deposit) {
+    const row = await findViewRow(server, 'stuck_deposits', deposit.id);
+    assert.deepEqual([row?.status, row?.problem], ['failed', 'charged_after_failure']);
+  }
+
+  it('is listed and not credited when the operator closed the deposit', async () => {
+    const deposit = await createClosedDeposit();
+    await reportStatus(deposit, 'succeeded');
+    await assertListedUncredited(deposit);
+  });
+
+  it('is listed and not credited when the account is deleted', async () => {
+    const { user, deposit } = await createDeposit(server, { token: 'decline' });
+    await user.delete('/me');
+    await reportStatus(deposit, 'succeeded');
+    await assertListedUncredited(deposit);
+  });
+
+  it('is listed and not credited when it is partial', async () => {
+    const { deposit } = await createDeposit(server, { token: 'decline' });
+    await reportStatus(deposit, 'partially_captured');
+    await assertListedUncredited(deposit);
+  });
+
+  it('is not listed when the operator closed the deposit because of it', async () => {
+    const deposit = await createClosedDeposit();
+    await reportStatus(deposit, 'partially_captured');
+    assert.equal(await findViewRow(server, 'stuck_deposits', deposit.id), undefined);
+  });
+});
+
 describe('operator.stuck_deposits', () => {
   it('leaves out a deposit that has only just begun', async () => {
     const { deposit } = await createDeposit(server, { token: 'challenge' });

@@ -1,17 +1,21 @@
 -- A failed deposit needs no decision. It is listed for a day, as a sign of a wrong setting.
+-- One with a charge to refund is listed for a week, even if it was closed.
 CREATE VIEW operator.stuck_deposits AS
 SELECT deposit.id, deposit.created_at, convert_to_ron(deposit.amount_bani) AS amount_ron,
   deposit.status, coalesce(deposit.problem, 'no_final_answer') AS problem,
   deposit.gateway_status, deposit.looked_up_at,
   deposit.user_id, escape_formulas(users.email) AS email
 FROM deposits AS deposit JOIN users ON users.id = deposit.user_id
-WHERE (
-    (deposit.status = 'pending' AND deposit.created_at < now() - interval '15 minutes')
-    OR (deposit.problem IS NOT NULL AND deposit.status IN ('pending', 'done'))
-    OR (deposit.problem IS NOT NULL AND deposit.status = 'failed'
-      AND deposit.created_at > now() - interval '1 day')
+WHERE (deposit.problem = 'charged_after_failure' AND deposit.looked_up_at > now() - interval '7 days')
+  OR (
+    (
+      (deposit.status = 'pending' AND deposit.created_at < now() - interval '15 minutes')
+      OR (deposit.problem IS NOT NULL AND deposit.status IN ('pending', 'done'))
+      OR (deposit.problem IS NOT NULL AND deposit.status = 'failed'
+        AND deposit.created_at > now() - interval '1 day')
+    )
+    AND NOT EXISTS (SELECT FROM operator_decisions WHERE deposit_id = deposit.id)
   )
-  AND NOT EXISTS (SELECT FROM operator_decisions WHERE deposit_id = deposit.id)
 ORDER BY deposit.created_at;
 
 CREATE VIEW operator.charged_back_deposits AS

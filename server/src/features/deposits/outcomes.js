@@ -8,16 +8,12 @@ import {
 } from '@naveta/rules';
 
 import { postLedgerEvent } from '../../ledger/ledger.js';
-import { lockUsers } from '../../users/locks.js';
+import { lockUser } from '../../users/locks.js';
 import { incrementRevisions } from '../../users/revision.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 
-async function lockDepositor(context, { userId }) {
-  return (await lockUsers(context, [userId])).get(userId);
-}
-
 export async function creditDeposit(context, deposit) {
-  await lockDepositor(context, deposit);
+  await lockUser(context, deposit.userId);
   await deposit.update({
     status: 'done',
     failureReason: null,
@@ -38,7 +34,7 @@ export async function failDeposit(context, deposit, failureReason) {
 /** For a deposit that ended after its request was answered, when the user may have left. */
 export async function notifyDepositOutcome(context, deposit) {
   const { status, amountBani, feeBani } = deposit;
-  await notifyUser(context, await lockDepositor(context, deposit), {
+  await notifyUser(context, await lockUser(context, deposit.userId), {
     kind: `deposit_${status}`,
     params: { amountBani, netBani: amountBani - feeBani },
   });
@@ -46,7 +42,7 @@ export async function notifyDepositOutcome(context, deposit) {
 
 /** Takes a charged-back deposit out of the books. Reserved funds are left to their orders. */
 export async function reverseDeposit(context, deposit) {
-  const user = await lockDepositor(context, deposit);
+  const user = await lockUser(context, deposit.userId);
   const chargebackBani = deposit.chargebackBani ?? deposit.amountBani;
   const reversal = calculateReversal(chargebackBani, calculateAvailable(user));
   const { reversedBani, lossBani, takenBani } = reversal;

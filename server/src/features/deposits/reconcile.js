@@ -3,6 +3,7 @@
 import { HOUR_MS, MINUTE_MS } from '@naveta/rules';
 
 import { runInTransaction } from '../../db/transactions.js';
+import { lockUser } from '../../users/locks.js';
 import { incrementRevisions } from '../../users/revision.js';
 import { lockDeposit } from './model.js';
 import { creditDeposit, failDeposit, notifyDepositOutcome } from './outcomes.js';
@@ -56,8 +57,24 @@ async function updatePendingDeposit(context, deposit, report) {
   });
 
   const failureReason = FAILURE_REASONS_BY_STATE[state];
-  if (failureReason) await failDeposit(context, deposit, failureReason);
+  if (state === 'succeeded') await creditDeposit(context, deposit);
+  else if (failureReason) await failDeposit(context, deposit, failureReason);
   else if (hasNewAction) await incrementRevisions(context, [deposit.userId]);
+}
+
+/**
+ * A charge can appear after its deposit failed. It goes to the operator instead of the wallet if
+ * they closed the deposit, and so may have refunded it, or if the account no longer exists.
+ */
+async function updateFailedDeposit(context, deposit, { state, gatewayStatus }) {
+  const isNewMismatch = state === 'mismatched' && deposit.problem !== 'mismatched';
+  if (state !== 'succeeded' && !isNewMismatch) return;
+
+  const user = await lockUser(context, deposit.userId);
+  const canCredit = state === 'succeeded' && deposit.failureReason !== 'closed' && !user.deletedAt;
+  await deposit.update({ gatewayStatus });
+  if (canCredit) await creditDeposit(context, deposit);
+  else await deposit.update({ problem: 'charged_after_failure' });
 }
 
 /** The interval grows with the deposit's age. An ended deposit needs only one readable answer. */
@@ -83,9 +100,8 @@ export function applyReport(context, snapshot, report) {
     const deposit = await lockDeposit(context, snapshot.id);
     const previousStatus = deposit.status;
 
-    if (deposit.status === 'pending') await updatePendingDeposit(context, deposit, report);
-    // A charge is credited even if the gateway first reported it as failed.
-    if (state === 'succeeded' && deposit.status !== 'done') await creditDeposit(context, deposit);
+    if (previousStatus === 'pending') await updatePendingDeposit(context, deposit, report);
+    if (previousStatus === 'failed') await updateFailedDeposit(context, deposit, report);
     if (snapshot.status === 'done' && gatewayStatus) {
       const problem = state === 'succeeded' ? null : 'changed_after_credit';
       await deposit.update({ gatewayStatus, problem });

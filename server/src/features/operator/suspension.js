@@ -1,11 +1,11 @@
 import { Op, Transaction } from 'sequelize';
 
-import { lockUsers } from '../../users/locks.js';
+import { lockUser } from '../../users/locks.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 import { applyTransition } from '../orders/applyTransition.js';
 
 async function setSuspensionTime(context, userId, suspendedAt) {
-  const user = (await lockUsers(context, [userId])).get(userId);
+  const user = await lockUser(context, userId);
   await user.update({ suspendedAt });
   const kind = suspendedAt ? 'account_suspended' : 'account_reinstated';
   await notifyUser(context, user, { kind, mail: 'always' });

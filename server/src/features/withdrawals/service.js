@@ -9,7 +9,7 @@ import {
 import { Transaction } from 'sequelize';
 
 import { finalizeWithdrawalEntries, postLedgerEvent } from '../../ledger/ledger.js';
-import { assertUserActive, lockCaller, lockUsers } from '../../users/locks.js';
+import { assertUserActive, lockCaller, lockUser } from '../../users/locks.js';
 import { notifyIbanChange } from '../account/profile.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 
@@ -56,8 +56,7 @@ async function lockWithdrawalAndUser(context, withdrawalId) {
   const withdrawal = await context.models.Withdrawal.findByPk(withdrawalId, {
     lock: Transaction.LOCK.NO_KEY_UPDATE,
   });
-  const users = await lockUsers(context, [withdrawal.userId]);
-  return { withdrawal, user: users.get(withdrawal.userId) };
+  return { withdrawal, user: await lockUser(context, withdrawal.userId) };
 }
 
 export async function payWithdrawal(context, withdrawalId) {
