@@ -57,8 +57,10 @@ function selectVisibleEvents(events, role) {
   return events.filter((event, index) => event.kind === 'posted' || index >= claimIndex);
 }
 
-function toTimelineEvent({ kind, actorRole, count, reason, createdAt }) {
-  return { kind, actorRole, count, reason, createdAt };
+/** A dispute's reason is the recycler's free text, which may hold the address or a phone number. */
+function toTimelineEvent({ kind, actorRole, count, reason, createdAt }, isAddressVisible) {
+  const isReasonVisible = kind !== 'disputed' || isAddressVisible;
+  return { kind, actorRole, count, reason: isReasonVisible ? reason : null, createdAt };
 }
 
 /**
@@ -67,6 +69,7 @@ function toTimelineEvent({ kind, actorRole, count, reason, createdAt }) {
  */
 export function toPartyOrder(order, userId) {
   const role = getOrderRole(order, userId);
+  const isAddressVisible = canSeeAddress({ role, status: order.status });
   const view = {
     id: order.id,
     status: order.status,
@@ -88,9 +91,11 @@ export function toPartyOrder(order, userId) {
     endedAt: order.endedAt,
     deadlineAt: order.deadlineAt,
     ownRating: order.ownRating,
-    events: selectVisibleEvents(order.events, role).map(toTimelineEvent),
+    events: selectVisibleEvents(order.events, role).map((event) =>
+      toTimelineEvent(event, isAddressVisible),
+    ),
   };
-  if (!canSeeAddress(view)) return view;
+  if (!isAddressVisible) return view;
 
   return Object.assign(view, {
     recyclerId: order.recyclerId,

@@ -56,6 +56,18 @@ describe('GET /me/export', () => {
     );
   });
 
+  it("does not give a collector the reason for an ended order's dispute", async () => {
+    const { orders } = assertSuccess(await collector.get('/me/export'));
+    assert.equal(orders[0].events.find(({ kind }) => kind === 'disputed').reason, null);
+  });
+
+  it("does not reveal a counterparty's only rating", () => {
+    assert.deepEqual(
+      [userExport.user.ratingSum, userExport.reputation.ratingAverage],
+      [undefined, null],
+    );
+  });
+
   it('is limited to ten an hour', async () => {
     const newUser = await server.createUser();
     for (let exportCount = 0; exportCount < 10; exportCount += 1) {

@@ -3,7 +3,8 @@ import { Transaction } from 'sequelize';
 const EXPORT_FORMAT_VERSION = 1;
 
 export async function exportProfile({ models }, userId) {
-  const attributes = { exclude: ['revision', 'deletedAt'] };
+  // With one or two ratings, their sum would show what a counterparty gave.
+  const attributes = { exclude: ['revision', 'deletedAt', 'ratingSum'] };
   return { user: await models.User.findByPk(userId, { attributes, raw: true }) };
 }
 
