@@ -12,6 +12,7 @@ import { SMTPServer } from 'smtp-server';
 export async function startMailbox() {
   const messages = [];
   const events = new EventEmitter();
+  const refusalsByAddress = new Map();
   let mode = 'up';
 
   async function storeMessage(stream, session) {
@@ -36,6 +37,10 @@ export async function startMailbox() {
       if (mode === 'down')
         callback(Object.assign(new Error('Mailbox is down'), { responseCode: 421 }));
     },
+    onRcptTo({ address }, session, callback) {
+      const reply = refusalsByAddress.get(address);
+      callback(reply && Object.assign(new Error(reply), { responseCode: 550 }));
+    },
     onData(stream, session, callback) {
       storeMessage(stream, session).then(() => callback(), callback);
     },
@@ -55,6 +60,8 @@ export async function startMailbox() {
         .filter((message) => message.to === email)
         .map((message) => /\b\d{6}\b/.exec(message.text)?.[0])
         .findLast(Boolean),
+    /** Answers each mail to `address` with 550 and the text `reply`. */
+    refuseRecipient: (address, reply) => refusalsByAddress.set(address, reply),
     setMode(nextMode) {
       mode = nextMode;
     },

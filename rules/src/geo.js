@@ -1,3 +1,5 @@
+import { RuleError } from './errors/RuleError.js';
+
 export const EARTH_RADIUS_KM = 6371.0088;
 
 export const ROMANIA_BOUNDS = { south: 43.6, west: 20.25, north: 48.27, east: 29.75 };
@@ -9,6 +11,10 @@ export function toRadians(degrees) {
 export function isInRomania({ lat, lng }) {
   const { south, west, north, east } = ROMANIA_BOUNDS;
   return lat >= south && lat <= north && lng >= west && lng <= east;
+}
+
+export function assertInRomania(point) {
+  if (!isInRomania(point)) throw new RuleError('outside_romania', { field: 'lat' });
 }
 
 /** Rounds to the 3 decimals, about 100 m, that anyone may see before a claim. */

@@ -14,6 +14,11 @@ export const ACCOUNT_ERRORS = {
     en: 'We have just sent a code to this address. Wait a minute before asking for another.',
     ro: 'Tocmai am trimis un cod la această adresă. Așteaptă un minut înainte să ceri altul.',
   },
+  email_refused: {
+    status: 422,
+    en: 'This address does not receive e-mail. Check it for a typing error.',
+    ro: 'Această adresă nu primește e-mailuri. Verifică dacă ai scris-o corect.',
+  },
   mail_unavailable: {
     status: 503,
     en: 'We could not send the e-mail. Please try again in a few minutes.',

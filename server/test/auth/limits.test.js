@@ -111,3 +111,17 @@ describe('a mail server that is down', () => {
     assertSuccess(await submitCode(email, code));
   });
 });
+
+describe('a mail server that refuses the recipient', () => {
+  it('gives an input error for an unknown mailbox', async () => {
+    const email = createEmail();
+    server.mailbox.refuseRecipient(email, '5.1.1 User unknown');
+    assertError(await sendCodeRequest(email), 422, 'email_refused');
+  });
+
+  it('gives a server error when it refuses to relay', async () => {
+    const email = createEmail();
+    server.mailbox.refuseRecipient(email, '5.7.1 Relaying denied');
+    assertError(await sendCodeRequest(email), 503, 'mail_unavailable');
+  });
+});

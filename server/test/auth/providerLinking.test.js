@@ -75,6 +75,14 @@ describe('the address of an existing account', () => {
     assert.deepEqual([user.id, user.displayName], [id, displayName]);
   });
 
+  it('opens with a second link token for an identity that is already joined', async () => {
+    const { id, email } = await createGmailUser();
+    const firstLinkToken = await assertNeedsConfirmation('google', { email });
+    const secondLinkToken = await assertNeedsConfirmation('google', { email });
+    await signInByEmail(server, email, { linkToken: firstLinkToken });
+    assert.equal((await signInByEmail(server, email, { linkToken: secondLinkToken })).id, id);
+  });
+
   it('gets a security mail about the join', async () => {
     const { email } = await createGmailUser();
     const linkToken = await assertNeedsConfirmation('google', { email });

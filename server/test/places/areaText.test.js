@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
+import { assertError } from '../support/assertions.js';
 import { postOrder } from '../support/orders.js';
 import { startTestServer } from '../support/testServer.js';
 import { createGeoClient } from './geoClient.js';
 
 const server = await startTestServer();
-const { fetchAreaText } = await createGeoClient(server);
+const { user, fetchAreaText } = await createGeoClient(server);
 
 /** Each case is `[addressText, expectedStreet]`, pinned in București. Null expects no street. */
 function defineStreetCases(cases) {
@@ -140,6 +141,15 @@ describe('the locality', () => {
   it("is the pin's where a typed name, which may be a surname, is far away", async () => {
     assert.equal(await fetchAreaText('Str. Teilor 3, Roman'), 'Strada Teilor, București');
   });
+});
+
+describe('the preview', () => {
+  for (const lat of [51.5, Number.MIN_VALUE]) {
+    it(`refuses the latitude ${lat}, as posting does`, async () => {
+      const response = await user.post('/geo/area', { addressText: 'Str. Teilor 3', lat, lng: 26 });
+      assertError(response, 422, 'outside_romania');
+    });
+  }
 });
 
 describe('a posted order', () => {

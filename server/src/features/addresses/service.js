@@ -1,12 +1,8 @@
-import { MAX_SAVED_ADDRESSES, RuleError, isInRomania } from '@naveta/rules';
+import { MAX_SAVED_ADDRESSES, RuleError, assertInRomania } from '@naveta/rules';
 
 import { lockCaller } from '../../users/locks.js';
 
 const VIEW_OPTIONS = { attributes: { exclude: ['sequence', 'userId'] }, raw: true };
-
-function assertInRomania(point) {
-  if (!isInRomania(point)) throw new RuleError('outside_romania', { field: 'lat' });
-}
 
 export function listAddresses({ models }, userId) {
   return models.SavedAddress.findAll({ ...VIEW_OPTIONS, where: { userId }, order: ['sequence'] });

@@ -49,8 +49,9 @@ async function saveRefreshToken(context, { issuer, subject, refreshToken }) {
 async function linkIdentity(context, identity, language) {
   const { issuer, subject, provider, email, displayName } = identity;
   const { user, isNew } = await findOrCreateUser(context, { email, displayName, language });
-  await context.models.Identity.create(
-    { issuer, subject, provider, userId: user.id, createdAt: context.clock.now() },
+  // Unlike `create`, `bulkCreate` does not throw when it ignores a duplicate.
+  await context.models.Identity.bulkCreate(
+    [{ issuer, subject, provider, userId: user.id, createdAt: context.clock.now() }],
     { ignoreDuplicates: true },
   );
   await saveRefreshToken(context, identity);

@@ -14,6 +14,9 @@ import {
   RESEND_LIMIT,
 } from './limits.js';
 
+const BAD_ADDRESS_REPLY_CODES = [501, 550, 551, 553, 556];
+const POLICY_REPLY = /\b5\.7\.\d| relay/i;
+
 const SAVE_CODE_SQL = `
   INSERT INTO sign_in_codes (email_hash, code_hash, expires_at)
   VALUES ($emailHash, $codeHash, $expiresAt)
@@ -49,6 +52,12 @@ async function consumeSendLimits({ rateLimiter }, email) {
   }
 }
 
+/** A reply that cites policy (5.7.x, or relaying) points to our SMTP settings, not the address. */
+function isMailboxUnknown({ command, responseCode, response }) {
+  const isRefused = command === 'RCPT TO' && BAD_ADDRESS_REPLY_CODES.includes(responseCode);
+  return isRefused && !POLICY_REPLY.test(response);
+}
+
 /** A send that fails uses up no limit, and leaves the previous code valid. */
 export async function sendSignInCode(context, { email, language }) {
   await consumeSendLimits(context, email);
@@ -59,6 +68,7 @@ export async function sendSignInCode(context, { email, language }) {
   } catch (error) {
     await context.rateLimiter.refund(HOURLY_SEND_LIMIT, email);
     await context.rateLimiter.reset(RESEND_LIMIT, email);
+    if (isMailboxUnknown(error)) throw new RuleError('email_refused', { field: 'email' });
     throw new RuleError('mail_unavailable', { cause: error });
   }
   await executeStatement(context, SAVE_CODE_SQL, {

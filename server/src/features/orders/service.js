@@ -6,10 +6,10 @@ import {
   TRANSITIONS,
   assertCanClaim,
   assertCanPost,
+  assertInRomania,
   assertOrderAccess,
   assertOrderClaimable,
   getConfirmationAction,
-  isInRomania,
   isReliableRecycler,
   listWeekHours,
   roundCoordinate,
@@ -26,7 +26,7 @@ import { calculateReminderTime } from './reminders.js';
 /** `fields` is the validated body of POST /orders. Returns the id of the new order. */
 export async function postOrder(context, { userId, ...fields }) {
   const { Order, OrderEvent } = context.models;
-  if (!isInRomania(fields)) throw new RuleError('outside_romania', { field: 'lat' });
+  assertInRomania(fields);
   const areaText = await resolveAreaText(context, fields);
 
   const user = await lockCaller(context, userId);

@@ -1,4 +1,4 @@
-import { TEXT_FIELDS } from '@naveta/rules';
+import { TEXT_FIELDS, assertInRomania } from '@naveta/rules';
 import { z } from 'zod';
 
 import { createTextSchema, queryLatSchema, queryLngSchema } from '../../http/schemas.js';
@@ -53,10 +53,13 @@ export const placeRoutes = [
     summary: 'The area text that collectors would see for an address',
     body: z.object({
       addressText: createTextSchema(TEXT_FIELDS.addressText),
-      lat: z.number().min(-85).max(85),
+      lat: z.number().min(-90).max(90),
       lng: z.number().min(-180).max(180),
     }),
     response: z.strictObject({ areaText: z.string() }),
-    respond: async (context, { body }) => ({ areaText: await resolveAreaText(context, body) }),
+    async respond(context, { body }) {
+      assertInRomania(body);
+      return { areaText: await resolveAreaText(context, body) };
+    },
   },
 ];
