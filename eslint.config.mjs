@@ -25,6 +25,41 @@ function restrictImports(files, patterns) {
 const MOBILE_RESTRICTION = restrictWorkspaces(['server', ...TOOLING_WORKSPACES]);
 const SERVER_RESTRICTION = restrictWorkspaces(['mobile', ...TOOLING_WORKSPACES]);
 
+/** Built-ins of Node and Chromium that Hermes lacks, or has only in some versions. */
+const NON_HERMES_PROPERTIES = [
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'getCanonicalLocales', 'NumberFormat'],
+  },
+  ...[
+    'formatRange',
+    'formatToParts',
+    'fromAsync',
+    'groupBy',
+    'isWellFormed',
+    'toReversed',
+    'toSorted',
+    'toSpliced',
+    'toWellFormed',
+    'withResolvers',
+    // Methods of Set.
+    'difference',
+    'intersection',
+    'isDisjointFrom',
+    'isSubsetOf',
+    'isSupersetOf',
+    'symmetricDifference',
+    'union',
+  ].map((property) => ({ property })),
+].map((restriction) => ({ ...restriction, message: 'Hermes may not provide it.' }));
+
+const ITERATOR_HELPER_CALL = {
+  selector:
+    'MemberExpression[object.callee.property.name=/^(entries|keys|matchAll|values)$/]' +
+    '[object.callee.object.name!="Object"][property.name!="next"]',
+  message: 'Hermes may not provide iterator helpers. Convert the iterator to an array first.',
+};
+
 export default [
   { ignores: ['**/dist/', '**/.expo/', '*/output/', '*/android/', '*/ios/'] },
   js.configs.recommended,
@@ -75,6 +110,14 @@ export default [
         setInterval: 'readonly',
         setTimeout: 'readonly',
       },
+    },
+  },
+  {
+    files: ['{mobile,rules}/**'],
+    ignores: ['*/test/**'],
+    rules: {
+      'no-restricted-properties': ['error', ...NON_HERMES_PROPERTIES],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER_CALL],
     },
   },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },

@@ -19,7 +19,10 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
-    setupFiles: ['<rootDir>/test/support/nativeMocks.js'],
+    setupFiles: [
+      '<rootDir>/test/support/hermesBuiltIns.js',
+      '<rootDir>/test/support/nativeMocks.js',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
     // Animated clears an immediate from an earlier test. A fake handle would stall Node's own queue.
     fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },

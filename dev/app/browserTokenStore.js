@@ -1,8 +1,10 @@
-export const TOKEN_STORAGE_KEY = 'dev.sessionToken';
+const getKey = (name = 'sessionToken') => `dev.${name}`;
+
+export const TOKEN_STORAGE_KEY = getKey();
 
 /** Stands in for the secure store, which a browser lacks. */
 export const browserTokenStore = {
-  getToken: async () => localStorage.getItem(TOKEN_STORAGE_KEY),
-  setToken: async (token) => localStorage.setItem(TOKEN_STORAGE_KEY, token),
-  clearToken: async () => localStorage.removeItem(TOKEN_STORAGE_KEY),
+  getToken: async (name) => localStorage.getItem(getKey(name)),
+  setToken: async (token, name) => localStorage.setItem(getKey(name), token),
+  clearToken: async (name) => localStorage.removeItem(getKey(name)),
 };

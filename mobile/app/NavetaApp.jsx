@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
@@ -15,47 +15,19 @@ import { openDeviceStore } from '../services/storage/recordStore';
 import RootNavigator from './navigation/RootNavigator';
 
 /**
- * The root component. The entry point passes in the API client and the device services.
- * `notifier` is optional, and `children` are mounted above the navigator.
+ * The root component. The entry point passes in the services, which are read once: `apiClient`,
+ * `tokenStore`, `MapView`, `deviceWallet`, `signInBrowser`, `fileSharer` and an optional `notifier`.
+ * `children` are mounted above the navigator.
  */
-export default function NavetaApp({
-  apiClient,
-  tokenStore,
-  MapView,
-  deviceWallet,
-  signInBrowser,
-  fileSharer,
-  notifier,
-  navigationRef,
-  children,
-}) {
+export default function NavetaApp({ navigationRef, children, ...serviceProps }) {
   const [isFontLoaded, fontError] = useFonts(ICON_FONT);
-  const [deviceStore, setDeviceStore] = useState(null);
-  const services = useMemo(
-    () => ({
-      apiClient,
-      tokenStore,
-      MapView,
-      deviceWallet,
-      signInBrowser,
-      fileSharer,
-      notifier,
-      deviceStore,
-    }),
-    [
-      apiClient,
-      tokenStore,
-      MapView,
-      deviceWallet,
-      signInBrowser,
-      fileSharer,
-      notifier,
-      deviceStore,
-    ],
-  );
+  const [services, setServices] = useState(serviceProps);
+  const { apiClient, deviceStore } = services;
 
   useEffect(() => {
-    openDeviceStore().then(setDeviceStore);
+    openDeviceStore().then((store) =>
+      setServices((current) => ({ ...current, deviceStore: store })),
+    );
   }, []);
   useEffect(() => monitorConnectivity(apiClient), [apiClient]);
 

@@ -11,8 +11,8 @@ import { SuggestedStop } from '../components/run/SuggestedStop';
 import { Button, Notice, Text } from '../components/ui';
 import { useShowToast } from '../context/ToastContext';
 import { useCollectorOrigin } from '../hooks/useCollectorOrigin';
-import { useMyOrders } from '../hooks/useMyOrders';
-import { selectClaims, useClaimRun, useRunPlan, useRunSuggestion } from '../hooks/useRun';
+import { selectClaims, useMyOrders } from '../hooks/useMyOrders';
+import { useClaimRun, useRunPlan, useRunSuggestion } from '../hooks/useRun';
 
 function LostOrdersNotice({ lostOrders, onReplace }) {
   const { t } = useTranslation();

@@ -1,7 +1,8 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { fetchCurrentUser } from '../services/api/currentUser';
-import { createSessionManager, CURRENT_USER_KEY } from '../services/sessionManager';
+import { CURRENT_USER_KEY } from '../services/queryKeys';
+import { createSessionManager } from '../services/sessionManager';
 import { useApiClient, useServices } from './ServicesContext';
 
 const SessionContext = createContext(null);
@@ -34,6 +35,8 @@ export function SessionProvider({ children }) {
     createSessionManager({ apiClient, tokenStore, fileSharer, deviceStore, onChange: setSession }),
   );
   useEffect(() => manager.start(), [manager]);
+  // The garbage collection timers would keep an ended session's responses in memory for days.
+  useEffect(() => () => session?.queryClient.clear(), [session]);
 
   if (!session) return null;
   return (

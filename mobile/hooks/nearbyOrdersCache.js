@@ -1,9 +1,11 @@
 import { calculateDistanceKm } from '@naveta/rules';
+import { keepFirstPages } from '../services/storage/queryCache';
+import { NEARBY_ORDERS_KEY } from '../services/queryKeys';
 
 function listCachedQueries(queryClient) {
   return queryClient
     .getQueryCache()
-    .findAll({ queryKey: ['nearby'], predicate: (query) => query.state.data !== undefined });
+    .findAll({ queryKey: NEARBY_ORDERS_KEY, predicate: (query) => query.state.data !== undefined });
 }
 
 /** Edits every cached search, and keeps the age that the Offline banner shows. */
@@ -26,10 +28,7 @@ export function removeNearbyOrder(queryClient, orderId) {
 
 /** A refresh fetches every cached page again, and the map needs only the first. */
 export function dropLaterPages(queryClient) {
-  updateCachedSearches(queryClient, ({ pages, pageParams }) => ({
-    pages: pages.slice(0, 1),
-    pageParams: pageParams.slice(0, 1),
-  }));
+  updateCachedSearches(queryClient, (data) => keepFirstPages(data, 1));
 }
 
 function matchesFilters(order, { minCount, availableNow }) {

@@ -1,16 +1,21 @@
 import { HELD_STATUSES, LIVE_STATUSES } from '@naveta/rules';
-
-export const MY_ORDERS_KEY = ['orders', 'mine'];
-export const ORDER_DETAIL_KEY = ['orders', 'detail'];
-export const ORDER_HISTORY_KEY = ['orders', 'history'];
-const MESSAGES_KEY = ['messages'];
+import {
+  CURRENT_USER_KEY,
+  MESSAGES_KEY,
+  MY_ORDERS_KEY,
+  NOTIFICATIONS_KEY,
+  ORDER_DETAIL_KEY,
+  ORDER_HISTORY_KEY,
+  PROGRESS_KEY,
+  WALLET_KEY,
+} from '../services/queryKeys';
 
 /** The queries whose data can change when the user's revision does. */
 const REVISION_DEPENDENT_KEYS = [
-  ['me'],
-  ['wallet'],
-  ['progress'],
-  ['notifications'],
+  CURRENT_USER_KEY,
+  WALLET_KEY,
+  PROGRESS_KEY,
+  NOTIFICATIONS_KEY,
   MESSAGES_KEY,
   ORDER_DETAIL_KEY,
   ORDER_HISTORY_KEY,

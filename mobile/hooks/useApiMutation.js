@@ -2,7 +2,9 @@ import { hashKey, useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useState } from 'react';
 import { useApiClient } from '../context/ServicesContext';
-import { isClientError } from '../services/api/ApiError';
+import { useSession } from '../context/SessionContext';
+import { isFinalRefusal } from '../services/api/ApiError';
+import { createPersistentKeyStore } from '../services/storage/idempotencyKeys';
 
 const hashVariables = (variables) => hashKey([variables]);
 
@@ -12,24 +14,35 @@ const hashVariables = (variables) => hashKey([variables]);
  * `request(client, variables)` receives a client whose POST carries an Idempotency-Key. Equal
  * `variables` reuse the key until the server gives a definite answer (2xx or 4xx), so a retry after
  * a lost reply acts once. A call made while an equal one is in flight joins it.
- * `invalidates` lists the query keys to refetch after a success.
+ * `invalidates` lists the query keys to refetch after a success. `persistKeysAs` names a record
+ * that keeps the keys across restarts, for a write that the server would accept a second time.
  */
-export function useApiMutation({ request, invalidates = [], onSuccess, ...options }) {
+export function useApiMutation({
+  request,
+  invalidates = [],
+  persistKeysAs,
+  onSuccess,
+  ...options
+}) {
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
-  const [idempotencyKeys] = useState(() => new Map());
+  const { userStore } = useSession();
+  const [idempotencyKeys] = useState(() =>
+    persistKeysAs ? createPersistentKeyStore(userStore, persistKeysAs) : new Map(),
+  );
   const [pendingCalls] = useState(() => new Map());
 
   async function sendRequest(variables) {
     const hash = hashVariables(variables);
     const idempotencyKey = idempotencyKeys.get(hash) ?? randomUUID();
-    idempotencyKeys.delete(hash);
+    // Stored first, because the app can be killed while the request is in flight.
+    await idempotencyKeys.set(hash, idempotencyKey);
     try {
-      return await request(apiClient.withOptions({ idempotencyKey }), variables);
+      const body = await request(apiClient.withOptions({ idempotencyKey }), variables);
+      idempotencyKeys.delete(hash);
+      return body;
     } catch (error) {
-      // A 429 is sent before the key is looked up, so it says nothing about an earlier attempt.
-      const isDefinite = isClientError(error) && error.status !== 429;
-      if (!isDefinite) idempotencyKeys.set(hash, idempotencyKey);
+      if (isFinalRefusal(error)) idempotencyKeys.delete(hash);
       throw error;
     }
   }

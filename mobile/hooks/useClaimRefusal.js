@@ -1,12 +1,11 @@
-import { assertCanClaim, canTransition, RuleError } from '@naveta/rules';
+import { assertCanClaim, RuleError } from '@naveta/rules';
 import { useSession } from '../context/SessionContext';
-import { useMyOrders } from './useMyOrders';
+import { selectClaims, useMyOrders } from './useMyOrders';
 
 /** Returns the RuleError with which the server would refuse a claim on `order`, or null. */
 export function useClaimRefusal(order) {
   const { user } = useSession();
-  const myOrders = useMyOrders().data?.orders ?? [];
-  const claimedOrderCount = myOrders.filter((other) => canTransition(other, 'pickup')).length;
+  const claimedOrderCount = selectClaims(useMyOrders().data?.orders).length;
   try {
     // Only the server knows the collector's releases.
     assertCanClaim({ order, user, claimedOrderCount, releaseTimes: [] });

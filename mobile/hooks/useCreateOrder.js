@@ -23,6 +23,7 @@ export function useCreateOrder() {
 
   return useApiMutation({
     request: createOrder,
+    persistKeysAs: 'order',
     // This also runs if the user leaves the form before the answer arrives.
     onSuccess(order, body) {
       if (readDraft()?.shouldSaveAddress) saveAddress(body);

@@ -1,11 +1,11 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useApiClient, useServices } from '../context/ServicesContext';
-import { isClientError } from '../services/api/ApiError';
+import { isClientError, isFinalRefusal } from '../services/api/ApiError';
 import { createDeposit, fetchDeposit } from '../services/api/wallet';
 import { playErrorHaptic, playSuccessHaptic } from '../services/device/haptics';
 import { useApiMutation } from './useApiMutation';
-import { BALANCE_KEYS } from './useWallet';
+import { BALANCE_KEYS } from '../services/queryKeys';
 
 const DEPOSIT_POLL_INTERVAL_MS = 2000;
 
@@ -47,6 +47,7 @@ export function useDeposit() {
   const deposit = useLatestDeposit(submission.data);
   const isSheetOpenRef = useRef(false);
   const [hasSheetFailed, setHasSheetFailed] = useState(false);
+  const [isResent, setIsResent] = useState(false);
 
   /** Resolves with true if the payment certainly charged nothing. */
   function submitPayment(variables) {
@@ -60,6 +61,7 @@ export function useDeposit() {
     isSheetOpenRef.current = true;
     submission.reset();
     setHasSheetFailed(false);
+    setIsResent(false);
     try {
       const approval = await deviceWallet.requestPayment(amountBani, paymentSettings);
       if (!approval) return;
@@ -72,7 +74,12 @@ export function useDeposit() {
     }
   }
 
-  const isRefused = isClientError(submission.error);
+  function resendRequest() {
+    setIsResent(true);
+    submission.mutate(submission.variables);
+  }
+
+  const isRefused = isResent ? isFinalRefusal(submission.error) : isClientError(submission.error);
   return {
     deposit,
     hasSheetFailed,
@@ -80,6 +87,6 @@ export function useDeposit() {
     isUnconfirmed: submission.isError && !isRefused,
     refusal: isRefused ? submission.error : null,
     startPayment,
-    resendRequest: () => submission.mutate(submission.variables),
+    resendRequest,
   };
 }

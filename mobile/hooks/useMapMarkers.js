@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../context/SessionContext';
 import { createClusterIndex, listOrderGroups } from '../utils/orderClusters';
-import { useMyOrders } from './useMyOrders';
+import { selectClaims, useMyOrders } from './useMyOrders';
 
 /** More custom markers than this can stall Google Maps on Android. */
 const MAX_MARKER_COUNT = 100;
@@ -49,7 +49,7 @@ export function useMapMarkers({ page, viewport, origin, selectedOrder }) {
     const orders = page.orders.filter(({ id }) => !heldOrders.some((order) => order.id === id));
     return {
       index: createClusterIndex({ orders, clusters: page.clusters }),
-      claims: heldOrders.filter((order) => order.status === 'claimed'),
+      claims: selectClaims(heldOrders),
     };
   }, [page, myOrders]);
 

@@ -3,12 +3,12 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useApiClient } from '../context/ServicesContext';
 import { fetchMessages, markMessagesRead, sendMessage } from '../services/api/messages';
-import { MY_ORDERS_KEY } from './orderCache';
 import { useApiMutation } from './useApiMutation';
 import { useIsOnline } from './useIsOnline';
+import { MESSAGES_KEY, MY_ORDERS_KEY } from '../services/queryKeys';
 
 // The order poll refetches these queries on each new revision, and drops them when a claim ends.
-const getMessagesKey = (orderId) => ['messages', orderId];
+const getMessagesKey = (orderId) => [...MESSAGES_KEY, orderId];
 
 /** Returns the query of `{ messages, canSend }`. */
 export function useMessages(orderId, { enabled = true } = {}) {

@@ -1,8 +1,10 @@
+import { canTransition } from '@naveta/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useApiClient } from '../context/ServicesContext';
 import { fetchMyOrders } from '../services/api/orders';
-import { applyPollChange, MY_ORDERS_KEY } from './orderCache';
+import { applyPollChange } from './orderCache';
+import { MY_ORDERS_KEY } from '../services/queryKeys';
 
 export const POLL_INTERVAL_MS = 10_000;
 
@@ -24,4 +26,11 @@ export function useMyOrders() {
     enabled: isFocused,
     refetchInterval: POLL_INTERVAL_MS,
   });
+}
+
+/** The polled `orders` that the user has yet to pick up, the earliest deadline first. */
+export function selectClaims(orders = []) {
+  return orders
+    .filter((order) => canTransition(order, 'pickup'))
+    .sort((first, second) => Date.parse(first.deadlineAt) - Date.parse(second.deadlineAt));
 }

@@ -5,6 +5,7 @@ import { useCallback } from 'react';
 import { useApiClient } from '../context/ServicesContext';
 import { fetchNearbyPage } from '../services/api/openOrders';
 import { buildPlaceholderData } from './nearbyOrdersCache';
+import { NEARBY_ORDERS_KEY } from '../services/queryKeys';
 
 export const NEARBY_REFRESH_INTERVAL_MS = 15_000;
 
@@ -24,7 +25,7 @@ export function useNearbyOrders(search, { isTransient = false } = {}) {
     [queryClient, search],
   );
   return useInfiniteQuery({
-    queryKey: ['nearby', search],
+    queryKey: [...NEARBY_ORDERS_KEY, search],
     queryFn: ({ pageParam, signal }) =>
       fetchNearbyPage(apiClient, { search, cursor: pageParam, signal }),
     initialPageParam: null,

@@ -5,8 +5,8 @@ import { useApiClient } from '../context/ServicesContext';
 import { fetchNotifications, markNotificationsRead } from '../services/api/notifications';
 import { keepFirstPages } from '../services/storage/queryCache';
 import { useApiMutation } from './useApiMutation';
+import { NOTIFICATIONS_KEY } from '../services/queryKeys';
 
-const NOTIFICATIONS_KEY = ['notifications'];
 export const ACCOUNT_KINDS = [
   'account_reinstated',
   'account_suspended',

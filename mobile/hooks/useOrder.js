@@ -2,11 +2,11 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApiClient } from '../context/ServicesContext';
 import { fetchOrder } from '../services/api/orders';
 import { removeNearbyOrder } from './nearbyOrdersCache';
-import { ORDER_DETAIL_KEY, ORDER_HISTORY_KEY } from './orderCache';
 import { isOrderUnavailable } from './useClaimOrder';
 import { useMyOrders } from './useMyOrders';
+import { NEARBY_ORDERS_KEY, ORDER_DETAIL_KEY, ORDER_HISTORY_KEY } from '../services/queryKeys';
 
-const ORDER_LIST_KEYS = [['nearby'], ORDER_HISTORY_KEY];
+const ORDER_LIST_KEYS = [NEARBY_ORDERS_KEY, ORDER_HISTORY_KEY];
 
 /** Returns the newest `{ order, updatedAt }` among the cached map and history lists, if any. */
 function findListedOrder(queryClient, orderId) {

@@ -9,8 +9,9 @@ import {
   releaseOrder,
   requestRelease,
 } from '../services/api/orders';
-import { MY_ORDERS_KEY, storeOrder } from './orderCache';
+import { storeOrder } from './orderCache';
 import { useApiMutation } from './useApiMutation';
+import { BALANCE_KEYS, MY_ORDERS_KEY, NEARBY_ORDERS_KEY } from '../services/queryKeys';
 
 /**
  * The mutation of a `request` that answers with an order. Pass `onSuccess` here and not to
@@ -22,7 +23,7 @@ export function useOrderMutation(request, { onSuccess, onError } = {}) {
     request,
     // The answer can hold an address, which must not stay in the mutation cache.
     gcTime: 0,
-    invalidates: [['me'], ['wallet'], ['nearby']],
+    invalidates: [...BALANCE_KEYS, NEARBY_ORDERS_KEY],
     async onSuccess(order, variables) {
       await storeOrder(queryClient, order);
       onSuccess?.(order, variables);

@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useApiClient } from '../context/ServicesContext';
 import { fetchOrderHistory } from '../services/api/orders';
-import { ORDER_HISTORY_KEY } from './orderCache';
+import { ORDER_HISTORY_KEY } from '../services/queryKeys';
 
 /** Returns the paged query of the user's ended orders in `role`. A null `status` lists them all. */
 export function useOrderHistory({ role, status }) {

@@ -5,13 +5,6 @@ import { useApiClient } from '../context/ServicesContext';
 import { fetchReturnPoint, fetchRunSuggestion } from '../services/api/runs';
 import { isOrderUnavailable, useClaimOrder } from './useClaimOrder';
 
-/** The polled orders that the user has yet to pick up, the earliest deadline first. */
-export function selectClaims(orders = []) {
-  return orders
-    .filter(({ role, status }) => role === 'collector' && status === 'claimed')
-    .sort((first, second) => Date.parse(first.deadlineAt) - Date.parse(second.deadlineAt));
-}
-
 /** Returns the return point nearest to `order`, or null while there is none to show. */
 export function useReturnPoint(order) {
   const apiClient = useApiClient();

@@ -10,9 +10,10 @@ import {
 import { playSuccessHaptic } from '../services/device/haptics';
 import { useApiMutation } from './useApiMutation';
 import { useOrderMutation } from './useOrderActions';
+import { MESSAGES_KEY, NEARBY_ORDERS_KEY } from '../services/queryKeys';
 
 const BLOCKS_KEY = ['blocks'];
-const KEYS_AFFECTED_BY_BLOCKS = [BLOCKS_KEY, ['nearby'], ['messages']];
+const KEYS_AFFECTED_BY_BLOCKS = [BLOCKS_KEY, NEARBY_ORDERS_KEY, MESSAGES_KEY];
 
 export function useRateOrder() {
   return useOrderMutation(rateOrder, { onSuccess: playSuccessHaptic });

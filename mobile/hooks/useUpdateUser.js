@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { updateCurrentUser } from '../services/api/currentUser';
-import { CURRENT_USER_KEY } from '../services/sessionManager';
 import { useApiMutation } from './useApiMutation';
+import { CURRENT_USER_KEY } from '../services/queryKeys';
 
 /** Returns the mutation for `PATCH /me`. Its response replaces the session's user. */
 export function useUpdateUser() {

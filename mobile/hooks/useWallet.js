@@ -4,10 +4,7 @@ import { createWithdrawal, fetchWallet } from '../services/api/wallet';
 import { playErrorHaptic, playSuccessHaptic } from '../services/device/haptics';
 import { mergeWalletPages } from '../utils/walletActivity';
 import { useApiMutation } from './useApiMutation';
-
-const WALLET_KEY = ['wallet'];
-/** The queries that hold the balance. */
-export const BALANCE_KEYS = [WALLET_KEY, ['me']];
+import { BALANCE_KEYS, WALLET_KEY } from '../services/queryKeys';
 
 function selectMergedPage(data) {
   return { ...data, pages: [mergeWalletPages(data.pages)] };
@@ -28,6 +25,7 @@ export function useWallet() {
 export function useCreateWithdrawal() {
   return useApiMutation({
     request: createWithdrawal,
+    persistKeysAs: 'withdrawal',
     invalidates: BALANCE_KEYS,
     onSuccess: () => playSuccessHaptic(),
     onError: () => playErrorHaptic(),

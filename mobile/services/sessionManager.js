@@ -1,8 +1,8 @@
-import { fetchCurrentUser, revokeSession } from './api/currentUser';
+import { fetchCurrentUser } from './api/currentUser';
+import { CURRENT_USER_KEY } from './queryKeys';
 import { createQueryClient, persistQueryCache } from './storage/queryCache';
 import { deleteUserStores, openUserStore } from './storage/recordStore';
-
-export const CURRENT_USER_KEY = ['me'];
+import { createTokenRevoker } from './tokenRevocation';
 
 const USER_ID_RECORD = { name: 'sessionUserId', version: 1 };
 
@@ -12,6 +12,7 @@ const USER_ID_RECORD = { name: 'sessionUserId', version: 1 };
  * after sign-out can reach neither the disk nor the next user.
  */
 export function createSessionManager({ apiClient, tokenStore, fileSharer, deviceStore, onChange }) {
+  const tokenRevoker = createTokenRevoker({ apiClient, tokenStore });
   let session = null;
   let hasSignedOut = false;
 
@@ -54,11 +55,10 @@ export function createSessionManager({ apiClient, tokenStore, fileSharer, device
     ]);
   }
 
-  /** Ends the session at once. If online, the backend then revokes the token and clears `pushToken`. */
+  /** Ends the session at once. Once reached, the backend revokes the token and clears `pushToken`. */
   async function signOut() {
-    const client = apiClient.withOptions({ token: session.token });
-    await endSession();
-    await Promise.allSettled([revokeSession(client)]);
+    const { token } = session;
+    if (token) await Promise.all([endSession(), tokenRevoker.revokeToken(token)]);
   }
 
   async function restoreSession() {
@@ -81,9 +81,11 @@ export function createSessionManager({ apiClient, tokenStore, fileSharer, device
   /** Restores the stored session and ends it on a 401. Returns a stop function. */
   function start() {
     const unsubscribe = apiClient.subscribe({ onUnauthorized: endSession });
+    const stopRetrying = tokenRevoker.startRetrying();
     restoreSession();
     return () => {
       unsubscribe();
+      stopRetrying();
       releaseSession();
     };
   }

@@ -11,9 +11,9 @@ import { RunMap } from '../../components/run/RunMap';
 import { RunSummary } from '../../components/run/RunSummary';
 import { Section } from '../../components/ui';
 import { useCollectorLocation } from '../../hooks/useCollectorLocation';
-import { useMyOrders } from '../../hooks/useMyOrders';
+import { selectClaims, useMyOrders } from '../../hooks/useMyOrders';
 import { useNow } from '../../hooks/useNow';
-import { selectClaims, useReturnPoint, useRunPlan } from '../../hooks/useRun';
+import { useReturnPoint, useRunPlan } from '../../hooks/useRun';
 
 /** For this long after a pickup, the collector is assumed to still have the bottles. */
 const RECENT_PICKUP_MS = 3 * HOUR_MS;

@@ -21,3 +21,11 @@ export function isOfflineError(error) {
 export function isClientError(error) {
   return error?.status >= 400 && error.status < 500;
 }
+
+/**
+ * Returns true if repeating the request would be refused too. A 429 is not final: the server sends
+ * it before it looks up the Idempotency-Key, so it says nothing about an earlier attempt.
+ */
+export function isFinalRefusal(error) {
+  return isClientError(error) && error.status !== 429;
+}

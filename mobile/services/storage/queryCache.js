@@ -34,11 +34,11 @@ export function createQueryClient() {
 }
 
 /** Shortens the data of an infinite query. Other data is returned unchanged. */
-export function keepFirstPages(data) {
+export function keepFirstPages(data, pageCount = MAX_STORED_PAGES) {
   if (!data?.pageParams) return data;
   return {
-    pages: data.pages.slice(0, MAX_STORED_PAGES),
-    pageParams: data.pageParams.slice(0, MAX_STORED_PAGES),
+    pages: data.pages.slice(0, pageCount),
+    pageParams: data.pageParams.slice(0, pageCount),
   };
 }
 

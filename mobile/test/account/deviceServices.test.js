@@ -35,6 +35,12 @@ describe('secureTokenStore', () => {
     expect(await secureTokenStore.getToken()).toBeNull();
   });
 
+  test('keeps a named token apart from the session token', async () => {
+    await secureTokenStore.setToken('old token', 'signedOutToken');
+    await secureTokenStore.clearToken();
+    expect(await secureTokenStore.getToken('signedOutToken')).toBe('old token');
+  });
+
   test('binds the token to this device', async () => {
     await secureTokenStore.setToken('token');
     const [, , options] = NativeSecureStore.setValueWithKeyAsync.mock.lastCall;

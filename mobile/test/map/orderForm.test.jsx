@@ -131,6 +131,16 @@ describe('submitting', () => {
     expect(app.backend.store.orders).toHaveLength(1);
   });
 
+  test('a draft submitted again after a lost reply and a restart posts one order', async () => {
+    const app = await openOrderForm();
+    await fillOrder();
+    app.backend.dropNextReply('POST /orders');
+    await pressButton('Submit');
+    await screen.findByText(/Naveta did not answer/);
+    await submitOrder(await app.restart({ route: 'NewOrder' }));
+    expect(app.backend.store.orders).toHaveLength(1);
+  });
+
   test('Submit is disabled offline, with the reason', async () => {
     const app = await openOrderForm();
     await app.setOffline(true);

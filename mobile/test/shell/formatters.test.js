@@ -1,10 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@naveta/rules';
 import { createFormatters } from '../../localization/formatters';
-
-// Hermes provides neither constructor. They are removed before the app's i18n module loads.
-delete Intl.PluralRules;
-delete Intl.Locale;
-const { createI18n, selectLanguage } = require('../../localization/i18n');
+import { createI18n, selectLanguage } from '../../localization/i18n';
 
 const english = createFormatters('en', createI18n('en').getFixedT('en'));
 const romanian = createFormatters('ro', createI18n('ro').getFixedT('ro'));

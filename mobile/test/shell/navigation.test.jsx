@@ -1,5 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 import { renderApp } from '../support';
 import { renderSignedIn } from './renderSignedIn';
 
@@ -78,6 +78,13 @@ test("one user's deep link does not open for the next user", async () => {
   await act(() => app.getSession().signOut());
   await signInNewUser(app);
   expect(app.getCurrentRoute().name).toBe('Home');
+});
+
+test("the link that ends a bank's page leaves the open screen in place", async () => {
+  const app = await renderSignedIn({}, { route: 'Notifications' });
+  const [, handleLink] = Linking.addEventListener.mock.calls.at(-1);
+  await act(async () => handleLink({ url: 'naveta://payment-return?status=succeeded' }));
+  expect(app.getCurrentRoute().name).toBe('Notifications');
 });
 
 test.each(['Help', 'Wallet'])("Android's back button leads from %s to the map", async (route) => {

@@ -77,6 +77,46 @@ test('sign-out works offline', async () => {
   expect((await app.restart()).getCurrentRoute().name).toBe('Welcome');
 });
 
+describe('the token of an offline sign-out', () => {
+  async function signOutOffline() {
+    const app = await renderSignedIn();
+    await app.setOffline(true);
+    await act(() => app.getSession().signOut());
+    return app;
+  }
+
+  function waitForRevocation({ backend, user }) {
+    return waitFor(() => expect(backend.store.userIdsByToken.has(user.token)).toBe(false));
+  }
+
+  test('is revoked when the connection returns', async () => {
+    const app = await signOutOffline();
+    await app.setOffline(false);
+    await waitForRevocation(app);
+  });
+
+  test('is revoked on the next start', async () => {
+    const app = await signOutOffline();
+    screen.unmount();
+    app.backend.setOffline(false);
+    await renderApp({ backend: app.backend, tokenStore: app.tokenStore });
+    await waitForRevocation(app);
+  });
+
+  test('leaves the phone once it is revoked', async () => {
+    const app = await signOutOffline();
+    await app.setOffline(false);
+    await waitFor(async () => expect(await app.tokenStore.getToken('signedOutToken')).toBeNull());
+  });
+});
+
+test("sign-out empties the user's query cache", async () => {
+  const app = await renderSignedIn();
+  const queryClient = app.getQueryClient();
+  await act(() => app.getSession().signOut());
+  expect(queryClient.getQueryCache().getAll()).toEqual([]);
+});
+
 test('sign-out with a poll in flight leaves nothing for the next user', async () => {
   jest.useFakeTimers();
   const backend = createFakeBackend();

@@ -14,16 +14,12 @@ import { NativeMapView } from '../../services/device/NativeMapView';
 /** The query cache is written at most once a second. */
 const CACHE_WRITE_DELAY_MS = 1100;
 
-export function createMemoryTokenStore(initialToken = null) {
-  let token = initialToken;
+export function createMemoryTokenStore(sessionToken) {
+  const tokens = new Map([['sessionToken', sessionToken]]);
   return {
-    getToken: async () => token,
-    async setToken(nextToken) {
-      token = nextToken;
-    },
-    async clearToken() {
-      token = null;
-    },
+    getToken: async (name = 'sessionToken') => tokens.get(name) ?? null,
+    setToken: async (token, name = 'sessionToken') => tokens.set(name, token),
+    clearToken: async (name = 'sessionToken') => tokens.delete(name),
   };
 }
 

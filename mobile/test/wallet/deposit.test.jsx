@@ -176,6 +176,23 @@ describe('a pending payment', () => {
 });
 
 describe('a lost reply', () => {
+  it('offers no second payment when its retry is rate limited', async () => {
+    const { backend } = await payDeposit({
+      prepare(fakeBackend) {
+        jest.spyOn(fakeBackend, 'adapter');
+        fakeBackend.dropNextReply('POST /wallet/deposit');
+      },
+    });
+    await advanceTime(15_000);
+    backend.adapter.mockResolvedValueOnce({
+      status: 429,
+      data: { error: { code: 'rate_limited' } },
+    });
+    await pressButton('Try again');
+    await advanceTime(1000);
+    expect(screen.getByText('We got no answer')).toBeOnTheScreen();
+  });
+
   it('is finished by a retry that charges nothing more', async () => {
     const { user } = await payDeposit({
       prepare: (backend) => backend.dropNextReply('POST /wallet/deposit'),

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@naveta/rules';
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../support';
 import { IBAN, listRequestBodies, pressButton, renderMoneyScreen, typeText } from './support';
@@ -139,6 +140,44 @@ describe('the review', () => {
     await pressButton('Confirm withdrawal');
     await screen.findByText('Pending');
     expect(user.balanceBani).toBe(28_00);
+  });
+});
+
+describe('a withdrawal that is typed again after a restart', () => {
+  async function repeatAfterRestart(app) {
+    await app.restart({ route: 'Withdraw' });
+    await typeText('Amount', '20');
+    await typeText('IBAN', IBAN);
+    await pressButton('Continue');
+    await pressButton('Confirm withdrawal');
+    await screen.findByText('Pending');
+  }
+
+  async function confirmWithLostReply() {
+    const rendered = await openReview({ amount: '20' });
+    rendered.backend.dropNextReply('POST /wallet/withdrawals');
+    await pressButton('Confirm withdrawal');
+    return rendered;
+  }
+
+  it('debits nothing more if the first reply was lost', async () => {
+    const { app, user } = await confirmWithLostReply();
+    await repeatAfterRestart(app);
+    expect(user.balanceBani).toBe(28_00);
+  });
+
+  it('is a new one a day after the lost reply', async () => {
+    const { app, user } = await confirmWithLostReply();
+    jest.setSystemTime(Date.now() + DAY_MS);
+    await repeatAfterRestart(app);
+    expect(user.balanceBani).toBe(6_00);
+  });
+
+  it('is a new one if the first was answered', async () => {
+    const { app, user } = await openReview({ amount: '20' });
+    await pressButton('Confirm withdrawal');
+    await repeatAfterRestart(app);
+    expect(user.balanceBani).toBe(6_00);
   });
 });
 
