@@ -29,7 +29,7 @@ export default function BankAccountScreen() {
       mutation={update}
       onSubmit={submitAccount}
     >
-      <IbanField control={control} name="iban" />
+      <IbanField control={control} />
       <HolderNameField control={control} onSubmitEditing={submitAccount} />
 
       <Notice icon="shield-check-outline" message={t('account:bank.notice')} />

@@ -8,14 +8,25 @@ import { EmptyState } from '../components/ui';
 import { DepositFields, parseDepositAmount } from '../components/wallet/DepositFields';
 import { DepositFooter } from '../components/wallet/DepositFooter';
 import { DepositProgress, getDepositStep } from '../components/wallet/DepositProgress';
+import { PendingDepositCard } from '../components/wallet/PendingDepositCard';
 import { usePreferences } from '../context/PreferencesContext';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { useShowToast } from '../context/ToastContext';
 import { useDeposit } from '../hooks/useDeposit';
+import { useMyOrders } from '../hooks/useMyOrders';
 import { usePublicSettings } from '../hooks/usePublicSettings';
+import { useWallet } from '../hooks/useWallet';
 
 const DEFAULT_AMOUNT_BANI = 50_00;
+
+/** Shown above the form, so that a user who left a payment unfinished does not make it again. */
+function PendingDeposits() {
+  // The poll refetches the wallet when a deposit ends.
+  useMyOrders();
+  const deposits = useWallet().data?.pages[0].pendingDeposits ?? [];
+  return deposits.map((deposit) => <PendingDepositCard key={deposit.id} deposit={deposit} />);
+}
 
 export default function DepositScreen({ navigation, route }) {
   const { orderId, neededBani = 0 } = route.params ?? {};
@@ -57,6 +68,7 @@ export default function DepositScreen({ navigation, route }) {
         merchant && <DepositFooter payment={payment} merchant={merchant} onPay={submitAmount} />
       }
     >
+      <PendingDeposits />
       <QueryView
         query={settingsQuery}
         isEmpty={() => !merchant}

@@ -3,7 +3,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { EmptyState, SkeletonCards } from '../ui';
 
-export function ErrorState({ error, onRetry }) {
+function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const action = onRetry && {

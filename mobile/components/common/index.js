@@ -9,7 +9,7 @@ export { Logo } from './Logo';
 export { OfflineBanner } from './OfflineBanner';
 export { OnlineButton } from './OnlineButton';
 export { PagedList } from './PagedList';
-export { ErrorState, QueryView } from './QueryView';
+export { QueryView } from './QueryView';
 export { Screen } from './Screen';
 export { useContentPadding, useScreenInsets } from './screenLayout';
 export { STATUS_STYLES, StatusChip } from './StatusChip';

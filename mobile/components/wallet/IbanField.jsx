@@ -12,15 +12,15 @@ const IMMEDIATE_ERROR_CODES = ['iban_not_romanian', 'iban_checksum'];
 const SINGLE_LINE_WIDTH = 360;
 
 /** The form's value is the text as shown: submit `parseIban(text).value`. */
-export function IbanField({ control, name = 'iban', optional = false, hint, ...inputProps }) {
+export function IbanField({ control, ...inputProps }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const getErrorMessage = useErrorMessage();
   const validateIban = useCreateValidator()(parseIban);
   const { field, fieldState } = useController({
     control,
-    name,
-    rules: { validate: (text) => (optional && text.trim() === '') || validateIban(text) },
+    name: 'iban',
+    rules: { validate: validateIban },
   });
   const { value: iban, error } = parseIban(field.value);
   const isImmediateError = IMMEDIATE_ERROR_CODES.includes(error?.code);
@@ -46,7 +46,7 @@ export function IbanField({ control, name = 'iban', optional = false, hint, ...i
       ref={field.ref}
       label={t('wallet:iban.label')}
       placeholder="RO00 BANK 0000 0000 0000 0000"
-      hint={hint ?? (iban ? validHint : t('wallet:iban.hint'))}
+      hint={iban ? validHint : t('wallet:iban.hint')}
       error={isImmediateError ? getErrorMessage(error) : error && fieldState.error?.message}
       value={field.value}
       onChangeText={handleChangeText}

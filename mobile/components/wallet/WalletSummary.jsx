@@ -5,29 +5,8 @@ import { useSession } from '../../context/SessionContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Card, Section } from '../ui';
 import { AmountRow } from './AmountRow';
-import { BankPageButton } from './BankPageButton';
+import { PendingDepositCard } from './PendingDepositCard';
 import { WithdrawalGoal } from './WithdrawalGoal';
-
-function PendingDepositCard({ deposit }) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const step = deposit.actionUrl ? 'challenge' : 'pending';
-  return (
-    <Card testID="pending-deposit">
-      <AmountRow
-        icon="clock-outline"
-        tone="warning"
-        title={t('wallet:pendingDeposit')}
-        subtitle={t(`wallet:deposit.steps.${step}.title`)}
-        amount={formatMoney(deposit.netBani)}
-        amountColor="textSecondary"
-      />
-      {step === 'challenge' && (
-        <BankPageButton compact variant="secondary" offlineReason={null} deposit={deposit} />
-      )}
-    </Card>
-  );
-}
 
 function HoldCard({ hold }) {
   const { t } = useTranslation();

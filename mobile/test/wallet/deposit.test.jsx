@@ -138,6 +138,12 @@ describe('a failed payment', () => {
 });
 
 describe('a pending payment', () => {
+  it('is shown above the form after a restart', async () => {
+    const { app } = await payDeposit({ token: 'slow' });
+    await app.restart({ route: 'Deposit' });
+    expect(await screen.findByTestId('pending-deposit')).toHaveTextContent(/98\.00\sRON/);
+  });
+
   it('offers no second payment', async () => {
     await payDeposit({ token: 'slow' });
     await screen.findByText('Waiting for your bank');
