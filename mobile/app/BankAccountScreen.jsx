@@ -7,7 +7,7 @@ import { Notice } from '../components/ui';
 import { HolderNameField, parseHolderName } from '../components/wallet/HolderNameField';
 import { IbanField } from '../components/wallet/IbanField';
 import { useSession } from '../context/SessionContext';
-import { useUpdateUser } from '../hooks/useUpdateUser';
+import { useUpdateUser } from '../hooks/account/useUpdateUser';
 
 export default function BankAccountScreen() {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ConfirmDialog, QueryView, Screen } from '../components/common';
 import { Avatar, Button, Column, EmptyState, ListCard, Row, Text } from '../components/ui';
-import { useBlocks, useDeleteBlock } from '../hooks/useTrust';
+import { useBlocks, useDeleteBlock } from '../hooks/door/useTrust';
 import { spacing } from '../styles';
 
 function BlockedUserRow({ block }) {

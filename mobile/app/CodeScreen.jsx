@@ -10,7 +10,7 @@ import { CodeField } from '../components/account/CodeField';
 import { ResendButton } from '../components/account/ResendButton';
 import { ErrorNotice, OnlineButton, Screen } from '../components/common';
 import { Button, Card, Column, Notice, Text } from '../components/ui';
-import { useCreateSession, usePendingCode, useRequestCode } from '../hooks/useEmailSignIn';
+import { useCreateSession, usePendingCode, useRequestCode } from '../hooks/account/useEmailSignIn';
 import { useErrorMessage } from '../hooks/useErrorMessage';
 import { playErrorHaptic } from '../services/device/haptics';
 

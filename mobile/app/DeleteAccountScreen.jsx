@@ -6,7 +6,7 @@ import { DeletionEffects } from '../components/account/DeletionEffects';
 import { ConfirmDialog, OnlineButton, QueryView, Screen } from '../components/common';
 import { Card, SwitchRow } from '../components/ui';
 import { useShowToast } from '../context/ToastContext';
-import { useDeleteAccount, useDeletionStatus } from '../hooks/useAccount';
+import { useDeleteAccount, useDeletionStatus } from '../hooks/account/useAccount';
 
 export default function DeleteAccountScreen() {
   const { t } = useTranslation();

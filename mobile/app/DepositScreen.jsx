@@ -13,10 +13,10 @@ import { usePreferences } from '../context/PreferencesContext';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { useShowToast } from '../context/ToastContext';
-import { useDeposit } from '../hooks/useDeposit';
-import { useMyOrders } from '../hooks/useMyOrders';
+import { useDeposit } from '../hooks/wallet/useDeposit';
+import { useMyOrders } from '../hooks/orders/useMyOrders';
 import { usePublicSettings } from '../hooks/usePublicSettings';
-import { useWallet } from '../hooks/useWallet';
+import { useWalletActivity } from '../hooks/wallet/useWalletActivity';
 
 const DEFAULT_AMOUNT_BANI = 50_00;
 
@@ -24,7 +24,7 @@ const DEFAULT_AMOUNT_BANI = 50_00;
 function PendingDeposits() {
   // The poll refetches the wallet when a deposit ends.
   useMyOrders();
-  const deposits = useWallet().data?.pages[0].pendingDeposits ?? [];
+  const deposits = useWalletActivity().data?.pages[0].pendingDeposits ?? [];
   return deposits.map((deposit) => <PendingDepositCard key={deposit.id} deposit={deposit} />);
 }
 

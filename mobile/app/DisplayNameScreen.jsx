@@ -5,7 +5,7 @@ import { DisplayNameField, parseDisplayName } from '../components/account/Displa
 import { ErrorNotice, OnlineButton, Screen } from '../components/common';
 import { Button, Card, Column, Text } from '../components/ui';
 import { useSession } from '../context/SessionContext';
-import { useUpdateUser } from '../hooks/useUpdateUser';
+import { useUpdateUser } from '../hooks/account/useUpdateUser';
 
 export default function DisplayNameScreen() {
   const { t } = useTranslation();

@@ -15,8 +15,8 @@ import { DoorDetailsFields, PickupHoursField } from '../components/door';
 import { AddressFields } from '../components/newOrder/AddressFields';
 import { SwitchField } from '../components/newOrder/SwitchField';
 import { Card, EmptyState, Section } from '../components/ui';
-import { useAddressSubmit } from '../hooks/useAddressSubmit';
-import { useSaveAddress, useSavedAddresses } from '../hooks/useSavedAddresses';
+import { useAddressSubmit } from '../hooks/newOrder/useAddressSubmit';
+import { useSaveAddress, useSavedAddresses } from '../hooks/door/useSavedAddresses';
 import { toAddressValues } from '../utils/addressPin';
 import { formatPhone } from '../utils/formatPhone';
 

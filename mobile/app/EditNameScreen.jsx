@@ -4,7 +4,7 @@ import { DisplayNameField, parseDisplayName } from '../components/account/Displa
 import { ProfileForm } from '../components/account/ProfileForm';
 import { Card } from '../components/ui';
 import { useSession } from '../context/SessionContext';
-import { useUpdateUser } from '../hooks/useUpdateUser';
+import { useUpdateUser } from '../hooks/account/useUpdateUser';
 
 export default function EditNameScreen() {
   const { t } = useTranslation();

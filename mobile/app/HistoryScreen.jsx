@@ -1,14 +1,14 @@
 import { ENDED_STATUSES, ROLES } from '@naveta/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OrderCard } from '../components/cards/OrderCard';
+import { OwnOrderCard } from '../components/orders/OwnOrderCard';
 import { PagedList, Screen } from '../components/common';
 import { ChoiceChips, EmptyState, SegmentedControl } from '../components/ui';
 import { useSession } from '../context/SessionContext';
-import { useOrderHistory } from '../hooks/useOrderHistory';
+import { useOrderHistory } from '../hooks/orders/useOrderHistory';
 
 const getOrders = (page) => page.orders;
-const renderOrder = ({ item }) => <OrderCard order={item} />;
+const renderOrder = ({ item }) => <OwnOrderCard order={item} />;
 
 export default function HistoryScreen() {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import { QueryView, Screen } from '../components/common';
 import { MessageComposer } from '../components/messages/MessageComposer';
 import { MessageThread } from '../components/messages/MessageThread';
 import { EmptyState, IconButton, Notice } from '../components/ui';
-import { useCallPhone } from '../hooks/useCallPhone';
-import { useMarkMessagesRead, useMessages } from '../hooks/useMessages';
-import { useMyOrders } from '../hooks/useMyOrders';
+import { useCallPhone } from '../hooks/door/useCallPhone';
+import { useMarkMessagesRead, useMessages } from '../hooks/door/useMessages';
+import { useMyOrders } from '../hooks/orders/useMyOrders';
 import { formatPhone } from '../utils/formatPhone';
 
 function CallButton({ order }) {

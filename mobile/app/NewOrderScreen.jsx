@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, QueryView, Screen } from '../components/common';
 import { OrderForm } from '../components/newOrder/OrderForm';
-import { useOrder } from '../hooks/useOrder';
-import { useOrderDraft } from '../hooks/useOrderDraft';
-import { useSavedAddresses } from '../hooks/useSavedAddresses';
+import { useOrder } from '../hooks/orders/useOrder';
+import { useOrderDraft } from '../hooks/newOrder/useOrderDraft';
+import { useSavedAddresses } from '../hooks/door/useSavedAddresses';
 import { BLANK_ORDER_VALUES, toHomeValues, toRepeatValues } from '../utils/orderFormValues';
 
 /** Opens the form with `prefilledValues`, if any. It asks before they replace a stored draft. */

@@ -5,9 +5,9 @@ import { NotificationCard } from '../components/notifications/NotificationCard';
 import { EmptyState } from '../components/ui';
 import {
   useMarkNotificationsRead,
-  useNotifications,
+  useNotificationFeed,
   useOpenNotification,
-} from '../hooks/useNotifications';
+} from '../hooks/notifications/useNotificationFeed';
 import { useNow } from '../hooks/useNow';
 
 const getNotifications = (page) => page.notifications;
@@ -32,7 +32,7 @@ function MarkAllButton() {
 
 export default function NotificationsScreen() {
   const { t } = useTranslation();
-  const query = useNotifications();
+  const query = useNotificationFeed();
   const openNotification = useOpenNotification();
   const now = useNow();
   const count = query.data?.pages[0].unreadCount ?? 0;

@@ -9,7 +9,7 @@ import { HandoverOrder } from '../components/orders/HandoverOrder';
 import { OrderPreview } from '../components/orders/OrderPreview';
 import { PostedOrder } from '../components/orders/PostedOrder';
 import { UnavailableOrder } from '../components/orders/UnavailableOrder';
-import { useOrder } from '../hooks/useOrder';
+import { useOrder } from '../hooks/orders/useOrder';
 
 /** Returns the component that shows `order` to its recycler or its collector. */
 function selectPartyView(order) {

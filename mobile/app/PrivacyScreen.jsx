@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, ErrorNotice, OnlineButton, Screen } from '../components/common';
 import { Card, ListCard, ListRow, Text } from '../components/ui';
-import { useExportData, useSignOutEverywhere } from '../hooks/useAccount';
-import { useOpenPublicPage } from '../hooks/useOpenPublicPage';
+import { useExportData, useSignOutEverywhere } from '../hooks/account/useAccount';
+import { useOpenPublicPage } from '../hooks/account/useOpenPublicPage';
 
 export default function PrivacyScreen({ navigation }) {
   const { t } = useTranslation();

@@ -21,8 +21,8 @@ import { BlockSheet } from '../components/door/BlockSheet';
 import { ClaimPicker } from '../components/door/ClaimPicker';
 import { getDefaultClaimNumber, getReportSubject } from '../components/door/counterparty';
 import { Button, Card, EmptyState, Notice, RadioList } from '../components/ui';
-import { useOrder } from '../hooks/useOrder';
-import { useReportOrder } from '../hooks/useTrust';
+import { useOrder } from '../hooks/orders/useOrder';
+import { useReportOrder } from '../hooks/door/useTrust';
 
 function ReportSent({ title, order, claimNumber, canBlock }) {
   const { t } = useTranslation();

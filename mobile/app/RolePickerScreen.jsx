@@ -6,7 +6,7 @@ import { Screen } from '../components/common';
 import { Notice, Text } from '../components/ui';
 import { useSession } from '../context/SessionContext';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { useUpdateUser } from '../hooks/useUpdateUser';
+import { useUpdateUser } from '../hooks/account/useUpdateUser';
 
 export default function RolePickerScreen({ navigation }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SavedAddressCard } from '../components/addresses/SavedAddressCard';
 import { QueryView, Screen } from '../components/common';
 import { Button, EmptyState } from '../components/ui';
-import { useSavedAddresses } from '../hooks/useSavedAddresses';
+import { useSavedAddresses } from '../hooks/door/useSavedAddresses';
 
 export default function SavedAddressesScreen({ navigation }) {
   const { t } = useTranslation();

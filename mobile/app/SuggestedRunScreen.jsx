@@ -10,9 +10,9 @@ import { RunSummary } from '../components/run/RunSummary';
 import { SuggestedStop } from '../components/run/SuggestedStop';
 import { Button, Notice, Text } from '../components/ui';
 import { useShowToast } from '../context/ToastContext';
-import { useCollectorOrigin } from '../hooks/useCollectorOrigin';
-import { selectClaims, useMyOrders } from '../hooks/useMyOrders';
-import { useClaimRun, useRunPlan, useRunSuggestion } from '../hooks/useRun';
+import { useCollectorOrigin } from '../hooks/map/useCollectorOrigin';
+import { selectClaims, useMyOrders } from '../hooks/orders/useMyOrders';
+import { useClaimRun, useRunPlan, useRunSuggestion } from '../hooks/door/useRun';
 
 function LostOrdersNotice({ lostOrders, onReplace }) {
   const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { TermsNote } from '../components/account/TermsNote';
 import { WelcomeHero } from '../components/account/WelcomeHero';
 import { ErrorNotice, HeaderGradient, OnlineButton, TextField } from '../components/common';
 import { Column } from '../components/ui';
-import { usePendingCode, useRequestCode } from '../hooks/useEmailSignIn';
-import { useProviderSignIn } from '../hooks/useProviderSignIn';
+import { usePendingCode, useRequestCode } from '../hooks/account/useEmailSignIn';
+import { useProviderSignIn } from '../hooks/account/useProviderSignIn';
 import { createStyleHook, spacing } from '../styles';
 
 /** Space under the focused field, so that its error and its button stay above the keyboard. */

@@ -16,8 +16,8 @@ import { WithdrawalGoal } from '../components/wallet/WithdrawalGoal';
 import { WithdrawalReceipt } from '../components/wallet/WithdrawalReceipt';
 import { WithdrawalReviewSheet } from '../components/wallet/WithdrawalReviewSheet';
 import { useSession } from '../context/SessionContext';
-import { useMyOrders } from '../hooks/useMyOrders';
-import { useCreateWithdrawal } from '../hooks/useWallet';
+import { useMyOrders } from '../hooks/orders/useMyOrders';
+import { useCreateWithdrawal } from '../hooks/wallet/useWalletActivity';
 
 function BelowMinimum({ user }) {
   const { t } = useTranslation();

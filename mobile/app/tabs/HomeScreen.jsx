@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '../../components/common';
 import { HomeOrders } from '../../components/home/HomeOrders';
 import { HomeTotals } from '../../components/home/HomeTotals';
-import { useMyOrders } from '../../hooks/useMyOrders';
+import { useMyOrders } from '../../hooks/orders/useMyOrders';
 import { useProgress } from '../../hooks/useProgress';
 
 export default function HomeScreen() {

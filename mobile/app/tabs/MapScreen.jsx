@@ -8,8 +8,8 @@ import { FilterSheet } from '../../components/map/FilterSheet';
 import { NearbyList } from '../../components/map/NearbyList';
 import { SearchToolbar } from '../../components/map/SearchToolbar';
 import { BottomSheet } from '../../components/ui';
-import { useCollectorLocation } from '../../hooks/useCollectorLocation';
-import { useOrderSearch } from '../../hooks/useOrderSearch';
+import { useCollectorLocation } from '../../hooks/map/useCollectorLocation';
+import { useOrderSearch } from '../../hooks/map/useOrderSearch';
 
 function describeResults(query, t) {
   if (!query.data || query.isPlaceholderData) return t('map:results.unknown');

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PreferencesCard } from '../../components/account/PreferencesCard';
-import { ProfileCard } from '../../components/account/ProfileCard';
+import { AccountCard } from '../../components/account/AccountCard';
 import { ConfirmDialog, Screen } from '../../components/common';
 import { ListCard, ListRow, Section } from '../../components/ui';
 import { useCurrentUserQuery, useSession } from '../../context/SessionContext';
@@ -15,7 +15,7 @@ export default function ProfileScreen({ navigation }) {
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   return (
     <Screen title={t('common:tabs.Profile')} query={userQuery}>
-      <ProfileCard />
+      <AccountCard />
       <ListCard>
         <ListRow
           icon="history"

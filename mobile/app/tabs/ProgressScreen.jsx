@@ -1,14 +1,14 @@
 import { listMilestones, LIVE_STATUSES, ROLES } from '@naveta/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OrderCard } from '../../components/cards/OrderCard';
+import { OwnOrderCard } from '../../components/orders/OwnOrderCard';
 import { QueryView, Screen } from '../../components/common';
 import { MilestoneGrid } from '../../components/progress/MilestoneGrid';
 import { ProgressSummary } from '../../components/progress/ProgressSummary';
 import { RoleProgress } from '../../components/progress/RoleProgress';
 import { Section, SegmentedControl } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
-import { useMyOrders } from '../../hooks/useMyOrders';
+import { useMyOrders } from '../../hooks/orders/useMyOrders';
 import { useProgress } from '../../hooks/useProgress';
 
 export default function ProgressScreen() {
@@ -51,7 +51,7 @@ export default function ProgressScreen() {
       {liveOrders.length > 0 && (
         <Section title={t('progress:currentOrders')}>
           {liveOrders.map((order) => (
-            <OrderCard key={order.id} order={order} />
+            <OwnOrderCard key={order.id} order={order} />
           ))}
         </Section>
       )}

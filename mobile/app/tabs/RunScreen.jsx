@@ -1,7 +1,7 @@
 import { HOUR_MS, MAX_CLAIMED_ORDERS } from '@naveta/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { OrderCard } from '../../components/cards/OrderCard';
+import { OwnOrderCard } from '../../components/orders/OwnOrderCard';
 import { OnlineButton, QueryView, Screen } from '../../components/common';
 import { ClaimedStop } from '../../components/run/ClaimedStop';
 import { ReturnPointCard } from '../../components/run/ReturnPointCard';
@@ -10,10 +10,10 @@ import { RunItinerary } from '../../components/run/RunItinerary';
 import { RunMap } from '../../components/run/RunMap';
 import { RunSummary } from '../../components/run/RunSummary';
 import { Section } from '../../components/ui';
-import { useCollectorLocation } from '../../hooks/useCollectorLocation';
-import { selectClaims, useMyOrders } from '../../hooks/useMyOrders';
+import { useCollectorLocation } from '../../hooks/map/useCollectorLocation';
+import { selectClaims, useMyOrders } from '../../hooks/orders/useMyOrders';
 import { useNow } from '../../hooks/useNow';
-import { useReturnPoint, useRunPlan } from '../../hooks/useRun';
+import { useReturnPoint, useRunPlan } from '../../hooks/door/useRun';
 
 /** For this long after a pickup, the collector is assumed to still have the bottles. */
 const RECENT_PICKUP_MS = 3 * HOUR_MS;
@@ -80,7 +80,7 @@ export default function RunScreen() {
       {pickups.length > 0 && (
         <Section title={t('door:run.pickups')}>
           {pickups.map((order) => (
-            <OrderCard key={order.id} order={order} />
+            <OwnOrderCard key={order.id} order={order} />
           ))}
         </Section>
       )}

@@ -8,8 +8,8 @@ import { EventCard } from '../../components/wallet/EventCard';
 import { WalletSummary } from '../../components/wallet/WalletSummary';
 import { WithdrawalReceipt } from '../../components/wallet/WithdrawalReceipt';
 import { useSession } from '../../context/SessionContext';
-import { useMyOrders } from '../../hooks/useMyOrders';
-import { useWallet } from '../../hooks/useWallet';
+import { useMyOrders } from '../../hooks/orders/useMyOrders';
+import { useWalletActivity } from '../../hooks/wallet/useWalletActivity';
 
 const getActivity = (wallet) => wallet.activity;
 const getItemType = (item) => item.kind ?? item.type;
@@ -19,7 +19,7 @@ export default function WalletScreen() {
   const { user } = useSession();
   // The poll refetches the wallet whenever the user's revision changes.
   useMyOrders();
-  const walletQuery = useWallet();
+  const walletQuery = useWalletActivity();
   const wallet = walletQuery.data?.pages[0];
   const [withdrawalId, setWithdrawalId] = useState(null);
   const withdrawal = wallet?.withdrawals.find(({ id }) => id === withdrawalId);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useSession } from '../../context/SessionContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useUpdateUser } from '../../hooks/useUpdateUser';
+import { useUpdateUser } from '../../hooks/account/useUpdateUser';
 import { ErrorNotice } from '../common';
 import { ListCard, SwitchRow } from '../ui';
 import { ChoiceRow } from './ChoiceRow';

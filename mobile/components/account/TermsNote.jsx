@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useOpenPublicPage } from '../../hooks/useOpenPublicPage';
+import { useOpenPublicPage } from '../../hooks/account/useOpenPublicPage';
 import { spacing } from '../../styles';
 import { Button, Column, Row, Text } from '../ui';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useUnreadCount } from '../../hooks/useNotifications';
+import { useUnreadCount } from '../../hooks/notifications/useNotificationFeed';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles';
 import { Column, IconButton, Row, Text } from '../ui';
 import { HEADER_OVERLAP, HeaderGradient } from './HeaderGradient';

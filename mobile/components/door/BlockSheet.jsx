@@ -1,7 +1,7 @@
 import { HELD_STATUSES } from '@naveta/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBlockCounterparty } from '../../hooks/useTrust';
+import { useBlockCounterparty } from '../../hooks/door/useTrust';
 import { ErrorNotice, OnlineButton } from '../common';
 import { BottomSheet, Button, Column, EmptyState, Notice } from '../ui';
 import { ClaimPicker } from './ClaimPicker';

@@ -1,8 +1,8 @@
 import { DOOR_TEXT_FIELDS, ENDED_STATUSES } from '@naveta/rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCallPhone } from '../../hooks/useCallPhone';
-import { usePickupHoursFormatter } from '../../hooks/usePickupHoursFormatter';
+import { useCallPhone } from '../../hooks/door/useCallPhone';
+import { usePickupHoursFormatter } from '../../hooks/door/usePickupHoursFormatter';
 import { createStyleHook } from '../../styles';
 import { formatPhone } from '../../utils/formatPhone';
 import { Button, Card, Row, Text } from '../ui';

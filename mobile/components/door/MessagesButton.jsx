@@ -1,7 +1,7 @@
 import { HELD_STATUSES } from '@naveta/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { usePrefetchUnreadMessages } from '../../hooks/useMessages';
+import { usePrefetchUnreadMessages } from '../../hooks/door/useMessages';
 import { IconButton } from '../ui';
 
 /** A header button that opens an order's messages, and keeps their unread count in view. */

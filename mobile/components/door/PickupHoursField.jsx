@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCreateValidator } from '../../hooks/useErrorMessage';
-import { formatHour, WEEKDAYS } from '../../hooks/usePickupHoursFormatter';
+import { formatHour, WEEKDAYS } from '../../hooks/door/usePickupHoursFormatter';
 import { ChoiceChips, Column, FieldError, IconButton, Row, SwitchRow, Text } from '../ui';
 
 const DEFAULT_HOURS = { days: [1, 2, 3, 4, 5], fromHour: 9, toHour: 18 };

@@ -2,7 +2,7 @@ import { MAX_RATING } from '@naveta/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useRateOrder } from '../../hooks/useTrust';
+import { useRateOrder } from '../../hooks/door/useTrust';
 import { ErrorNotice, OnlineButton } from '../common';
 import { BottomSheet, Card, Column, Icon, Row, Text, Touchable } from '../ui';
 import { getCounterpartyRole } from './counterparty';

@@ -4,14 +4,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getAttentionKind } from '../../utils/orderFigures';
-import { OrderCard } from '../cards/OrderCard';
+import { OwnOrderCard } from '../orders/OwnOrderCard';
 import { ListCard, ListRow, Section } from '../ui';
 import { FirstOrderGuide } from './FirstOrderGuide';
 import { NewOrderButton } from './NewOrderButton';
 
 const RECENT_CARD_COUNT = 2;
 
-const renderOrder = (order) => <OrderCard key={order.id} order={order} />;
+const renderOrder = (order) => <OwnOrderCard key={order.id} order={order} />;
 
 /** Lists the live `orders`, those that need the user's attention first. */
 function listActiveOrders(orders) {

@@ -9,7 +9,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSession } from '../../context/SessionContext';
-import { useCollectorOrigin } from '../../hooks/useCollectorOrigin';
+import { useCollectorOrigin } from '../../hooks/map/useCollectorOrigin';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../styles';

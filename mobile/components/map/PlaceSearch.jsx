@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePlaceSearch } from '../../hooks/usePlaces';
+import { usePlaceSearch } from '../../hooks/map/usePlaces';
 import { ErrorNotice } from '../common';
 import { Column, Input, Notice } from '../ui';
 import { PlaceSuggestions } from './PlaceSuggestions';

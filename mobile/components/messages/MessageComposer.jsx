@@ -5,7 +5,7 @@ import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useSendMessage } from '../../hooks/useMessages';
+import { useSendMessage } from '../../hooks/door/useMessages';
 import { MIN_TOUCH_SIZE, spacing, useAppTheme } from '../../styles';
 import { DiscardGuard } from '../common';
 import { ChoiceChip, FieldError, IconButton, Input, Row, Text } from '../ui';

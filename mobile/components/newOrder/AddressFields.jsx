@@ -1,7 +1,7 @@
 import { parseText, TEXT_FIELDS } from '@naveta/rules';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { useAddressEditor } from '../../hooks/useAddressEditor';
+import { useAddressEditor } from '../../hooks/newOrder/useAddressEditor';
 import { TextField } from '../common';
 import { LocationFailureNotice } from '../map/LocationFailureNotice';
 import { PlaceSuggestions } from '../map/PlaceSuggestions';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { usePickupHoursFormatter } from '../../hooks/usePickupHoursFormatter';
+import { usePickupHoursFormatter } from '../../hooks/door/usePickupHoursFormatter';
 import { spacing } from '../../styles';
 import { isBlank } from '../../utils/orderFormValues';
 import { TextField } from '../common';

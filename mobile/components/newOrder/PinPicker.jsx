@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
-import { useDevicePin } from '../../hooks/useDevicePin';
+import { useDevicePin } from '../../hooks/newOrder/useDevicePin';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { spacing } from '../../styles';
 import { getPlaceCamera, toManualPin } from '../../utils/addressPin';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useAreaText } from '../../hooks/usePlaces';
+import { useAreaText } from '../../hooks/map/usePlaces';
 import { createStyleHook } from '../../styles';
 import { getPlaceCamera } from '../../utils/addressPin';
 import { StaticMap } from '../map/StaticMap';

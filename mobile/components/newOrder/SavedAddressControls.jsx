@@ -1,7 +1,7 @@
 import { MAX_SAVED_ADDRESSES } from '@naveta/rules';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSavedAddresses } from '../../hooks/useSavedAddresses';
+import { useSavedAddresses } from '../../hooks/door/useSavedAddresses';
 import { ChoiceChips, Column, Divider, Text } from '../ui';
 import { SwitchField } from './SwitchField';
 

@@ -1,4 +1,4 @@
-import { ACCOUNT_KINDS } from '../../hooks/useNotifications';
+import { ACCOUNT_KINDS } from '../../hooks/notifications/useNotificationFeed';
 import { STATUS_STYLES } from '../common';
 
 /** A category gives the notification kinds that it lists their title and icon. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useClaimRefusal } from '../../hooks/useClaimRefusal';
+import { useClaimRefusal } from '../../hooks/orders/useClaimRefusal';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Button } from '../ui';

@@ -1,7 +1,7 @@
 import { ACTUAL_COUNT_RANGE, canTransition, parseBottleCount } from '@naveta/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCountDraft } from '../../hooks/useCountDraft';
+import { useCountDraft } from '../../hooks/orders/useCountDraft';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { OnlineButton } from '../common';
 import { CounterpartyCard, DoorDetailsCard } from '../door';

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useMyOrders } from '../../hooks/useMyOrders';
+import { useMyOrders } from '../../hooks/orders/useMyOrders';
 import { createStyleHook } from '../../styles';
 import { getAttentionKind, getPayableCount } from '../../utils/orderFigures';
 import { STATUS_STYLES } from '../common';

@@ -6,10 +6,10 @@ import {
 } from '@naveta/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCountForm } from '../../hooks/useCountForm';
+import { useCountForm } from '../../hooks/orders/useCountForm';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useConfirmOrder } from '../../hooks/useOrderActions';
+import { useConfirmOrder } from '../../hooks/orders/useOrderActions';
 import { playErrorHaptic, playSuccessHaptic } from '../../services/device/haptics';
 import { ConfirmDialog, OnlineButton, StatusChip } from '../common';
 import { CounterpartyCard } from '../door';

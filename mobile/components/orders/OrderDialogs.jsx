@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../../context/ToastContext';
-import { useCancelOrder, useRequestRelease } from '../../hooks/useOrderActions';
+import { useCancelOrder, useRequestRelease } from '../../hooks/orders/useOrderActions';
 import { ConfirmDialog } from '../common';
 import { Notice } from '../ui';
 

@@ -10,8 +10,8 @@ import {
 } from '@naveta/rules';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../context/SessionContext';
-import { isOrderUnavailable, useClaimOrder } from '../../hooks/useClaimOrder';
-import { useCollectorOrigin } from '../../hooks/useCollectorOrigin';
+import { isOrderUnavailable, useClaimOrder } from '../../hooks/orders/useClaimOrder';
+import { useCollectorOrigin } from '../../hooks/map/useCollectorOrigin';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyleHook } from '../../styles';
 import { Screen, StatusChip } from '../common';

@@ -1,10 +1,10 @@
 import { ACTUAL_COUNT_RANGE, calculateSettlement } from '@naveta/rules';
 import { useTranslation } from 'react-i18next';
-import { useCountForm } from '../../hooks/useCountForm';
+import { useCountForm } from '../../hooks/orders/useCountForm';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePickUpOrder } from '../../hooks/useOrderActions';
+import { usePickUpOrder } from '../../hooks/orders/useOrderActions';
 import { playErrorHaptic, playSuccessHaptic } from '../../services/device/haptics';
 import { BottomSheet, Button, Column, Text, ValueRow } from '../ui';
 import { ActionBar } from './ActionBar';

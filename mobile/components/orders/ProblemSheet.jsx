@@ -1,7 +1,7 @@
 import { CONFIRMED_COUNT_RANGE, parseBottleCount, parseText, TEXT_FIELDS } from '@naveta/rules';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDisputeOrder } from '../../hooks/useOrderActions';
+import { useDisputeOrder } from '../../hooks/orders/useOrderActions';
 import { DiscardGuard, ErrorNotice, OnlineButton, TextField } from '../common';
 import { BottomSheet, Text } from '../ui';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useAnswerQuestion } from '../../hooks/useOrderActions';
+import { useAnswerQuestion } from '../../hooks/orders/useOrderActions';
 import { createStyleHook } from '../../styles';
 import { Button, Card, Chip, Column, Text } from '../ui';
 import { ActionBar } from './ActionBar';

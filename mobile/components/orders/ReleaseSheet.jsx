@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../../context/ToastContext';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
-import { useReleaseOrder } from '../../hooks/useOrderActions';
+import { useReleaseOrder } from '../../hooks/orders/useOrderActions';
 import { ErrorNotice, OnlineButton } from '../common';
 import { BottomSheet, RadioList, Text } from '../ui';
 

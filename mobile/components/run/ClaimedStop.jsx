@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { usePrefetchUnreadMessages } from '../../hooks/useMessages';
-import { usePickupHoursFormatter } from '../../hooks/usePickupHoursFormatter';
+import { usePrefetchUnreadMessages } from '../../hooks/door/useMessages';
+import { usePickupHoursFormatter } from '../../hooks/door/usePickupHoursFormatter';
 import { createStyleHook, MIN_TOUCH_SIZE } from '../../styles';
 import { OrderHints } from '../door';
 import { IconLine } from '../door/IconLine';

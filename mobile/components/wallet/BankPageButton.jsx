@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useOpenBankPage } from '../../hooks/useOpenBankPage';
+import { useOpenBankPage } from '../../hooks/wallet/useOpenBankPage';
 import { OnlineButton } from '../common';
 
 /** Opens the 3-D Secure page of a pending `deposit`. */

@@ -1,5 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { NEARBY_REFRESH_INTERVAL_MS } from '../../hooks/useNearbyOrders';
+import { NEARBY_REFRESH_INTERVAL_MS } from '../../hooks/map/useNearbyOrders';
 import { advanceTime } from '../support';
 import {
   BUCHAREST,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Marker } from 'react-native-maps';
-import { NEARBY_REFRESH_INTERVAL_MS } from '../../hooks/useNearbyOrders';
+import { NEARBY_REFRESH_INTERVAL_MS } from '../../hooks/map/useNearbyOrders';
 import { advanceTime } from '../support';
 import { BUCHAREST, buildOrderGrid, createMarket, dragMapTo, mockDevice, openMap } from './support';
 

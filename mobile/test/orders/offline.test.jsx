@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { POLL_INTERVAL_MS } from '../../hooks/useMyOrders';
+import { POLL_INTERVAL_MS } from '../../hooks/orders/useMyOrders';
 import { advanceTime } from '../support';
 import {
   ADDRESS_TEXT,

@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { POLL_INTERVAL_MS } from '../../hooks/useMyOrders';
+import { POLL_INTERVAL_MS } from '../../hooks/orders/useMyOrders';
 import { REQUEST_TIMEOUT_MS } from '../../services/api/client';
 import * as orderFigures from '../../utils/orderFigures';
 import { advanceTime } from '../support';
@@ -118,7 +118,7 @@ test('an unchanged poll re-renders no row, and a changed one does', async () => 
   const scenario = createScenario('open');
   await renderHome(scenario);
   await advanceTime(1000);
-  // Each render of an OrderCard calls this function.
+  // Each render of an OwnOrderCard calls this function.
   const renderSpy = jest.spyOn(orderFigures, 'calculateGain');
 
   await advanceTime(2 * POLL_INTERVAL_MS);

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
-import { POLL_INTERVAL_MS } from '../../hooks/useMyOrders';
+import { POLL_INTERVAL_MS } from '../../hooks/orders/useMyOrders';
 import { advanceTime } from '../support';
 import { createScenario, findButton, listRequests, pressButton, renderOrder } from './support';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { POLL_INTERVAL_MS } from '../../hooks/useMyOrders';
+import { POLL_INTERVAL_MS } from '../../hooks/orders/useMyOrders';
 import { advanceTime } from '../support';
 import {
   addOrder,

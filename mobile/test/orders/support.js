@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { ORIGIN_RECORD } from '../../hooks/useCollectorOrigin';
+import { ORIGIN_RECORD } from '../../hooks/map/useCollectorOrigin';
 import { createFakeBackend, renderApp } from '../support';
 
 export const ADDRESS_TEXT = 'Strada Teiului 17, București';
