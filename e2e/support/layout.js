@@ -72,6 +72,26 @@ export function findOverflowingText(page) {
   });
 }
 
+/** Returns each word that is split between two lines. An e-mail address may split anywhere. */
+export function findSplitWords(page) {
+  return page.evaluate(() => {
+    function isSplit(textNode, { 0: word, index }) {
+      const range = document.createRange();
+      range.setStart(textNode, index);
+      range.setEnd(textNode, index + word.length);
+      return new Set([...range.getClientRects()].map(({ top }) => Math.round(top))).size > 1;
+    }
+
+    return [...document.querySelectorAll('#root *, [role="dialog"] *')]
+      .flatMap((element) => [...element.childNodes])
+      .filter((node) => node.nodeType === Node.TEXT_NODE && !node.data.includes('@'))
+      .flatMap((node) =>
+        [...node.data.matchAll(/\p{L}+/gu)].filter((match) => isSplit(node, match)),
+      )
+      .map(([word]) => word);
+  });
+}
+
 /** Returns how much taller the viewport must be for no scroll view to hide any content. */
 export function measureScrollOverflow(page) {
   return page.evaluate(() => {

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@naveta/rules';
+import { createAddress } from '@naveta/server/src/features/addresses/service.js';
 import { markNotificationsRead } from '@naveta/server/src/features/notifications/service.js';
 import {
   claimOrder,
@@ -6,6 +7,7 @@ import {
   pickUpOrder,
   postOrder,
 } from '@naveta/server/src/features/orders/service.js';
+import { rateOrder } from '@naveta/server/src/features/trust/ratings.js';
 
 import { createAdjustableClock } from '../clock.js';
 import { addFunds } from '../funds.js';
@@ -36,6 +38,10 @@ async function playPickup(context, { recycler, collector }, pickup) {
   await pickUpOrder(context, { orderId, userId: collector.id, actualCount });
   context.clock.advance(2 * MINUTE_MS);
   await confirmOrder(context, { orderId, userId: recycler.id, count: actualCount });
+
+  const rating = actualCount === declaredCount ? 5 : 4;
+  for (const { id } of [recycler, collector])
+    await rateOrder(context, { orderId, userId: id, rating });
 }
 
 /** Plays the sample history through the real services. Runs inside the caller's transaction. */
@@ -45,6 +51,10 @@ export async function seedDatabase(serverContext) {
   context.clock.advance(-ACCOUNT_AGE_MS);
   const recycler = await createUser(context, TEST_LOGINS.recycler);
   const collector = await createUser(context, TEST_LOGINS.collector);
+  await createAddress(context, {
+    userId: recycler.id,
+    fields: { ...TEST_RECYCLER_ADDRESS, label: 'Acasă' },
+  });
   await addFunds(context, collector.id, COLLECTOR_FUNDS_BANI);
   for (const pickup of PAST_PICKUPS) await playPickup(context, { recycler, collector }, pickup);
 
