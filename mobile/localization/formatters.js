@@ -4,7 +4,15 @@ import { isThisYear } from 'date-fns/isThisYear';
 import { enUS } from 'date-fns/locale/en-US';
 import { ro } from 'date-fns/locale/ro';
 
-const DATE_LOCALES = { en: enUS, ro };
+/** date-fns abbreviates "noiembrie" as "noi"; the standard form is "nov". */
+function localizeRomanianMonth(monthIndex, options) {
+  return ro.localize.month(monthIndex, options).replace(/^noi$/, 'nov');
+}
+
+const DATE_LOCALES = {
+  en: enUS,
+  ro: { ...ro, localize: { ...ro.localize, month: localizeRomanianMonth } },
+};
 const NUMBER_FORMATS = {
   en: new Intl.NumberFormat('en', { maximumFractionDigits: 1 }),
   ro: new Intl.NumberFormat('ro', { maximumFractionDigits: 1 }),

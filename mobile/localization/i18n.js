@@ -12,6 +12,11 @@ export function selectLanguage(deviceLocales) {
   return locale?.languageCode ?? FALLBACK_LANGUAGE;
 }
 
+/** Keeps a number and its unit on one line of a sentence. */
+function preventLineBreaks(text) {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 function createTranslator(language) {
   const i18n = createInstance();
   i18n.init({
@@ -37,8 +42,8 @@ export function createI18n(language) {
     bottles: formatters.formatBottles,
     date: formatters.formatDate,
     dateTime: formatters.formatDateTime,
-    distance: formatters.formatDistance,
-    money: formatters.formatMoney,
+    distance: (distanceKm) => preventLineBreaks(formatters.formatDistance(distanceKm)),
+    money: (amountBani) => preventLineBreaks(formatters.formatMoney(amountBani)),
     number: formatters.formatNumber,
     relativeTime: formatters.formatRelativeTime,
     time: formatters.formatTime,

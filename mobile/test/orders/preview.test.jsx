@@ -106,7 +106,7 @@ test('a user in the recycler role is led to switch profile', async () => {
   const scenario = createScenario('open');
   scenario.collector.activeRole = 'recycler';
   const app = await renderOrder('collector', scenario);
-  await pressButton('Switch profile');
+  await pressButton('Switch role');
   expect(app.getCurrentRoute().name).toBe('RolePicker');
 });
 

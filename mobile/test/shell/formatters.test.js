@@ -49,11 +49,15 @@ test('a date of another year names the year', () => {
   );
 });
 
+test('November has its standard Romanian abbreviation', () => {
+  expect(romanian.formatDate(new Date(2024, 10, 30))).toBe('30 nov 2024');
+});
+
 test('a template keeps the variables around a bottle count', () => {
   const defaultValue = '{{name}}: {{first, bottles}}, {{second, bottles}}, {{amountBani, money}}';
   const values = { name: '<b>{{first}}</b>', first: 1, second: 20, amountBani: 420 };
   expect(createI18n('ro').t('sample', { defaultValue, ...values })).toBe(
-    '<b>{{first}}</b>: 1 sticlă, 20 de sticle, 4,20 RON',
+    '<b>{{first}}</b>: 1 sticlă, 20 de sticle, 4,20\u00a0RON',
   );
 });
 
