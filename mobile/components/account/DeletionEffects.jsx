@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Card, IconTile, Row, Text } from '../ui';
+import { Card, LeadingTile, Row, Text } from '../ui';
 
 const ERASED_ITEM_ICONS = {
   profile: 'account-outline',
@@ -18,7 +18,7 @@ function EffectList({ title, tone, itemIcons }) {
     <Card title={title}>
       {Object.entries(itemIcons).map(([item, icon]) => (
         <Row key={item}>
-          <IconTile icon={icon} tone={tone} size={36} />
+          <LeadingTile icon={icon} tone={tone} size={36} />
           <Text flex variant="caption">
             {t(`account:deletion.items.${item}`)}
           </Text>

@@ -8,7 +8,7 @@ import { useDeleteAddress } from '../../hooks/door/useSavedAddresses';
 import { formatPhone } from '../../utils/formatPhone';
 import { ConfirmDialog } from '../common';
 import { IconLine } from '../door/IconLine';
-import { Button, Card, Column, IconTile, Row, Text } from '../ui';
+import { Button, Card, Column, LeadingTile, Row, Text } from '../ui';
 
 function AddressDetails({ address: { doorDetails, pickupHours, stairsWithoutLift } }) {
   const { t } = useTranslation();
@@ -46,7 +46,7 @@ export function SavedAddressCard({ address }) {
   return (
     <Card role="group" aria-label={label ?? addressText}>
       <Row>
-        <IconTile icon="home-outline" />
+        <LeadingTile icon="home-outline" />
         <Column flex gap="none">
           <Text variant={label ? 'heading' : 'bodyStrong'}>{label ?? addressText}</Text>
           {Boolean(label) && <Text>{addressText}</Text>}

@@ -66,7 +66,7 @@ export function DoorDetailsCard({ order }) {
 const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
   tile: {
     flexGrow: 1,
-    minWidth: '28%',
+    minWidth: '20%',
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

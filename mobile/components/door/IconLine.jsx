@@ -1,10 +1,10 @@
-import { Icon, Row, Text } from '../ui';
+import { InlineIcon, Row, Text } from '../ui';
 
 /** One fact, led by its icon. */
 export function IconLine({ icon, tone, variant = 'caption', color = 'textSecondary', children }) {
   return (
     <Row gap="sm">
-      <Icon name={icon} size={20} tone={tone} />
+      <InlineIcon name={icon} size={20} tone={tone} />
       <Text flex variant={variant} color={color} tone={tone}>
         {children}
       </Text>

@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, IconTile, Notice, Row, Text } from '../ui';
+import { Button, Card, Column, LeadingTile, Notice, Row, Text } from '../ui';
 
 export function ContactCard({ supportEmail }) {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export function ContactCard({ supportEmail }) {
   return (
     <Card>
       <Row>
-        <IconTile icon="lifebuoy" />
+        <LeadingTile icon="lifebuoy" />
         <Column flex gap="none">
           <Text role="heading" variant="bodyStrong">
             {t('help:contact.title')}

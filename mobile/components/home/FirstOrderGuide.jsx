@@ -1,6 +1,6 @@
 import { DECLARED_COUNT_RANGE, RECYCLER_RATE_BANI } from '@naveta/rules';
 import { useTranslation } from 'react-i18next';
-import { Card, IconTile, Row, Text } from '../ui';
+import { Card, LeadingTile, Row, Text } from '../ui';
 import { NewOrderButton } from './NewOrderButton';
 
 const STEPS = [
@@ -24,7 +24,7 @@ export function FirstOrderGuide() {
       <Card title={t('orders:home.guide.title')}>
         {STEPS.map(({ name, icon, tone }) => (
           <Row key={name}>
-            <IconTile icon={icon} tone={tone} />
+            <LeadingTile icon={icon} tone={tone} />
             <Text flex color="textSecondary">
               {t(`orders:home.guide.steps.${name}`, STEP_VALUES)}
             </Text>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles';
 import { Screen } from '../common';
 import { ClaimsStrip } from '../orders/ClaimsStrip';
-import { Card, Column, EmptyState, IconTile, Row, Text } from '../ui';
+import { Card, Column, EmptyState, LeadingTile, Row, Text } from '../ui';
 import { CityChooser } from './CityChooser';
 import { PlacesCredit } from './PlaceSuggestions';
 
@@ -36,7 +36,7 @@ export function CityPrompt({ location }) {
       <ClaimsStrip style={styles.claims} />
       <Card>
         <Row>
-          <IconTile icon="city-variant-outline" />
+          <LeadingTile icon="city-variant-outline" />
           <Column flex gap="none">
             <Text role="heading" variant="heading">
               {t('map:city.question')}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { radii, spacing } from '../../styles';
-import { Column, IconTile, ListCard, Row, Text } from '../ui';
+import { Column, LeadingTile, ListCard, Row, Text } from '../ui';
 
 const PRECISION_ICONS = {
   house: 'home-outline',
@@ -15,7 +15,7 @@ function SuggestionRow({ place, onSelect }) {
   return (
     <TouchableRipple role="button" aria-label={place.label} onPress={() => onSelect(place)}>
       <Row style={styles.row}>
-        <IconTile round size={34} icon={PRECISION_ICONS[place.precision]} />
+        <LeadingTile round size={34} icon={PRECISION_ICONS[place.precision]} />
         <Column flex gap="none">
           <Text variant="bodyStrong">{name}</Text>
           {contextParts.length > 0 && (

@@ -48,7 +48,7 @@ function TabButton({ name, isCenter, isSelected, onPress }) {
           <Text
             adjustsFontSizeToFit
             numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.1}
             variant={isSelected ? 'smallStrong' : 'small'}
             color={color}
           >

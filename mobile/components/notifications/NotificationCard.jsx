@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyleHook } from '../../styles';
-import { Card, Column, IconTile, Row, Text } from '../ui';
+import { Card, Column, LeadingTile, Row, Text } from '../ui';
 import { getCategory } from './categories';
 
 export const NotificationCard = memo(function NotificationCard({ notification, now, onPress }) {
@@ -22,7 +22,7 @@ export const NotificationCard = memo(function NotificationCard({ notification, n
       style={[styles.card, !read && styles.unreadCard]}
     >
       <Row>
-        <IconTile round size={40} icon={icon} tone={tone} />
+        <LeadingTile round size={40} icon={icon} tone={tone} />
         <Column flex gap="none">
           <Text variant={read ? 'body' : 'bodyStrong'}>
             {t(`notifications:categories.${name}`)}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStyleHook } from '../../styles';
 import { StaticMap } from '../map/StaticMap';
-import { Card, Chip, Column, IconTile, Row, Text } from '../ui';
+import { Card, Chip, Column, LeadingTile, Row, Text } from '../ui';
 
 /** The exact address and the note of an order whose address the user may see. */
 export function AddressCard({ order }) {
@@ -13,7 +13,7 @@ export function AddressCard({ order }) {
   return (
     <Card>
       <Row align="flex-start">
-        <IconTile icon="map-marker-outline" />
+        <LeadingTile icon="map-marker-outline" />
         <Column accessible flex gap="none">
           <Text variant="caption" color="textSecondary">
             {t('orders:address.title')}

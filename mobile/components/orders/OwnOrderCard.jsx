@@ -6,7 +6,7 @@ import { createStyleHook } from '../../styles';
 import { calculateGain, getAttentionKind, getPayableCount } from '../../utils/orderFigures';
 import { STATUS_STYLES, StatusChip } from '../common';
 import { ClaimExpiry, OrderAge } from './RelativeTime';
-import { Card, Column, Icon, IconTile, Row, Text } from '../ui';
+import { Card, Column, Icon, LeadingTile, Row, Text } from '../ui';
 
 function OrderTime({ order }) {
   const { formatDateTime } = useFormatters();
@@ -46,7 +46,7 @@ export const OwnOrderCard = memo(function OwnOrderCard({ order }) {
   return (
     <Card testID="order-card" onPress={() => navigation.navigate('Order', { orderId: order.id })}>
       <Row align="flex-start">
-        <IconTile icon="bottle-soda-classic-outline" tone={STATUS_STYLES[order.status].tone} />
+        <LeadingTile icon="bottle-soda-classic-outline" tone={STATUS_STYLES[order.status].tone} />
         <Column flex gap="none">
           <Row wrap gap="none" justify="space-between" style={styles.spread}>
             <Text variant="heading">{formatBottles(getPayableCount(order))}</Text>

@@ -7,7 +7,7 @@ import { OrderHints } from '../door';
 import { IconLine } from '../door/IconLine';
 import { NavigateButton } from '../orders/NavigateButton';
 import { ClaimExpiry } from '../orders/RelativeTime';
-import { Button, Card, Column, Icon, Notice, Row, Text, Touchable } from '../ui';
+import { Button, Card, Column, Icon, InlineIcon, Notice, Row, Text, Touchable } from '../ui';
 import { StopHeading } from './StopHeading';
 
 function UnreadMessagesLink({ order }) {
@@ -43,7 +43,7 @@ export function ClaimedStop({ number, order }) {
       <Column gap="xs">
         {pickupHours && <IconLine icon="clock-outline">{formatPickupHours(pickupHours)}</IconLine>}
         <Row gap="sm">
-          <Icon name="timer-sand" size={20} />
+          <InlineIcon name="timer-sand" size={20} />
           <ClaimExpiry flex order={order} />
         </Row>
       </Column>

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { NavigateButton } from '../orders/NavigateButton';
-import { Card, Column, IconTile, Notice, Row, Text } from '../ui';
+import { Card, Column, LeadingTile, Notice, Row, Text } from '../ui';
 
 export function ReturnPointCard({ returnPoint, canNavigate }) {
   const { t } = useTranslation();
   return (
     <Card role="group" aria-label={t('door:run.returnPoint.title')}>
       <Row accessible align="flex-start">
-        <IconTile round icon="recycle" tone="violet" size={36} />
+        <LeadingTile round icon="recycle" tone="violet" size={36} />
         <Column flex gap="none">
           <Text variant="heading">{t('door:run.returnPoint.title')}</Text>
           <Text>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyleHook } from '../../styles';
-import { Column, Icon, Row, Text } from '../ui';
+import { Column, InlineIcon, Row, Text } from '../ui';
 
 /** A run's totals, drawn for the header's gradient. */
 export function RunSummary({ plan }) {
@@ -27,7 +27,7 @@ export function RunSummary({ plan }) {
       <Row wrap style={styles.figures}>
         {figures.map(({ icon, text }) => (
           <Row key={icon} gap="xs">
-            <Icon name={icon} size={18} color="onHeaderSecondary" />
+            <InlineIcon name={icon} size={18} color="onHeaderSecondary" />
             <Text variant="label" color="onHeader">
               {text}
             </Text>

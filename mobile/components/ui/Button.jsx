@@ -1,8 +1,9 @@
 import { ActivityIndicator, View } from 'react-native';
 import { createStyleHook, MIN_TOUCH_SIZE, useAppTheme } from '../../styles';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 const VARIANTS = {
   primary: { background: 'primary', content: 'onPrimary' },
@@ -41,6 +42,8 @@ export function Button({
 }) {
   const styles = useStyles();
   const { colors } = useAppTheme();
+  const isNarrowLayout = useIsNarrowLayout();
+  const showsIcon = Boolean(icon) && !loading && !isNarrowLayout;
   const isDisabled = disabled || Boolean(disabledReason);
   const { background, border, content } = getColorKeys(variant, isDisabled);
   const colorStyle = {
@@ -60,7 +63,7 @@ export function Button({
         {...props}
       >
         {loading && <ActivityIndicator aria-hidden color={colors[content]} />}
-        {icon && !loading && <Icon name={icon} size={compact ? 18 : 20} color={content} />}
+        {showsIcon && <InlineIcon name={icon} size={compact ? 18 : 20} color={content} />}
         <Text variant={compact ? 'label' : 'bodyStrong'} color={content} style={styles.label}>
           {label}
         </Text>

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useAppTheme } from '../../styles';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
@@ -9,7 +9,7 @@ export function Chip({ label, tone = 'neutral', icon, style }) {
   const { tones } = useAppTheme();
   return (
     <Row gap="xs" style={[styles.chip, { backgroundColor: tones[tone].background }, style]}>
-      {icon && <Icon name={icon} size={14} tone={tone} />}
+      {icon && <InlineIcon name={icon} size={14} tone={tone} />}
       <Text variant="smallStrong" tone={tone} style={styles.label}>
         {label}
       </Text>

@@ -1,5 +1,5 @@
 import { createStyleHook, MIN_TOUCH_SIZE } from '../../styles';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -16,7 +16,7 @@ export function ChoiceChip({ label, icon, selected, onPress, style, ...props }) 
       style={[styles.chip, selected && styles.selected, style]}
       {...props}
     >
-      {icon && <Icon name={icon} size={18} color={selected ? 'onPrimary' : 'primary'} />}
+      {icon && <InlineIcon name={icon} size={18} color={selected ? 'onPrimary' : 'primary'} />}
       <Text variant="label" color={selected ? 'onPrimary' : 'text'} style={styles.label}>
         {label}
       </Text>

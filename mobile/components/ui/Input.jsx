@@ -28,6 +28,7 @@ export function Input({
   hideLabel = false,
   hint,
   error,
+  invalid = Boolean(error),
   icon,
   suffix,
   trailing,
@@ -55,7 +56,7 @@ export function Input({
   return (
     <View style={[styles.container, style]}>
       {!hideLabel && <Text variant="label">{label}</Text>}
-      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View style={[styles.box, isFocused && styles.focused, invalid && styles.invalid]}>
         {icon && <Icon name={icon} color={isFocused ? 'primary' : 'textSecondary'} />}
         <TextInput
           aria-label={label}

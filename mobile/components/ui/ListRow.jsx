@@ -2,14 +2,14 @@ import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { spacing } from '../../styles';
 import { Icon } from './Icon';
-import { IconTile } from './IconTile';
+import { LeadingTile } from './IconTile';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
 export function RowLabel({ icon, tone, title, subtitle, destructive = false }) {
   return (
     <>
-      {icon && <IconTile icon={icon} tone={destructive ? 'danger' : tone} />}
+      {icon && <LeadingTile icon={icon} tone={destructive ? 'danger' : tone} />}
       <Column flex gap="none">
         <Text variant="bodyStrong" color={destructive ? 'danger' : 'text'}>
           {title}

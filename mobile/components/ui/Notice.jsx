@@ -4,6 +4,7 @@ import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export const TONE_ICONS = {
   success: 'check-circle-outline',
@@ -27,13 +28,14 @@ export function Notice({
   ...props
 }) {
   const { tones } = useAppTheme();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Row
       align="flex-start"
       style={[styles.notice, { backgroundColor: tones[tone].background }, style]}
       {...props}
     >
-      <Icon name={icon} size={20} tone={tone} />
+      {!isNarrowLayout && <Icon name={icon} size={20} tone={tone} />}
       <Column flex gap="sm">
         <Column accessible role={role} gap="none">
           {Boolean(title) && (

@@ -17,6 +17,7 @@ export function Stepper({ label, value, error, decrease, increase, ...inputProps
           hideLabel
           label={label}
           accessibilityHint={error}
+          invalid={Boolean(error)}
           inputMode="numeric"
           returnKeyType="done"
           value={value}

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles';
-import { Column, Icon, IconTile, Row, Text } from '../ui';
+import { Column, Icon, LeadingTile, Row, Text } from '../ui';
 
 /** A tinted disc, a title with its subtitle, and an amount that drops below a long title. */
 export function AmountRow({ icon, tone, title, subtitle, amount, amountColor, isLink, children }) {
   return (
     <Row align="flex-start">
-      <IconTile round size={40} icon={icon} tone={tone} />
+      <LeadingTile round size={40} icon={icon} tone={tone} />
       <Column flex gap="none">
         <Row wrap gap="none" justify="space-between" style={styles.titleRow}>
           <Text variant="bodyStrong" style={styles.title}>
