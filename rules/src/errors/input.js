@@ -7,7 +7,7 @@ export const INPUT_ERRORS = {
   amount_ambiguous: {
     status: 400,
     en: 'Do you mean {{largerLei}} RON or {{smallerBani, money}}? Type it the same way.',
-    ro: 'Te referi la {{largerLei}} RON sau la {{smallerBani, money}}? Scrie suma la fel.',
+    ro: 'Te referi la {{largerLei}} RON sau la {{smallerBani, money}}? Scrie suma într-una dintre aceste forme.',
   },
   amount_too_precise: {
     status: 400,
@@ -52,7 +52,7 @@ export const INPUT_ERRORS = {
   email_invalid: {
     status: 400,
     en: 'Enter an e-mail address, such as ana@example.com.',
-    ro: 'Scrie o adresă de e-mail, de exemplu ana@example.com.',
+    ro: 'Scrie o adresă de e-mail, de exemplu nume@exemplu.ro.',
   },
   code_malformed: { status: 400, en: 'The code has six digits.', ro: 'Codul are șase cifre.' },
   phone_invalid: {

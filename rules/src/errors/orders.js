@@ -32,13 +32,13 @@ export const ORDER_ERRORS = {
   },
   recycler_role_required: {
     status: 422,
-    en: 'Switch to your recycler profile to post an order.',
-    ro: 'Treci pe profilul de reciclator ca să postezi o comandă.',
+    en: 'Switch to the recycler role to post an order.',
+    ro: 'Treci la rolul de reciclator ca să postezi o comandă.',
   },
   collector_role_required: {
     status: 422,
-    en: 'Switch to your collector profile to claim an order.',
-    ro: 'Treci pe profilul de colector ca să preiei o comandă.',
+    en: 'Switch to the collector role to claim an order.',
+    ro: 'Treci la rolul de colector ca să preiei o comandă.',
   },
   open_order_limit: {
     status: 422,
