@@ -3,17 +3,14 @@ import { readFileSync } from 'node:fs';
 import express from 'express';
 import Handlebars from 'handlebars';
 
+import { findCode } from './mailbox.js';
+
 export const INBOX_PATH = '/dev/inbox';
 
 const MAX_MESSAGE_COUNT = 50;
 const renderInbox = Handlebars.compile(
   readFileSync(new URL('inbox.html.hbs', import.meta.url), 'utf8'),
 );
-
-/** Returns the sign-in code that `message` carries, if any. */
-export function findCode({ text }) {
-  return /(?<![\w-])\d{6}(?![\w-])/.exec(text)?.[0];
-}
 
 /** Serves the newest mail of `mailbox` as a page that reloads itself. */
 export function createInboxRouter(mailbox) {

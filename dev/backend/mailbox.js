@@ -3,6 +3,11 @@ import { EventEmitter, once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
+/** Returns the sign-in code that `message` carries, if any. */
+export function findCode({ text }) {
+  return /(?<![\w-])\d{6}(?![\w-])/.exec(text)?.[0];
+}
+
 /**
  * An SMTP server on loopback that keeps each mail in `messages` as
  * `{ to, subject, text, html, receivedAt }` and emits it on `events` as 'message'.
@@ -58,7 +63,7 @@ export async function startMailbox() {
     findSignInCode: (email) =>
       messages
         .filter((message) => message.to === email)
-        .map((message) => /\b\d{6}\b/.exec(message.text)?.[0])
+        .map(findCode)
         .findLast(Boolean),
     /** Answers each mail to `address` with 550 and the text `reply`. */
     refuseRecipient: (address, reply) => refusalsByAddress.set(address, reply),

@@ -9,7 +9,8 @@ import { startAppServer } from './appServer.js';
 import { getDevelopmentDatabaseUrl } from './databases.js';
 import { createDevelopmentApp } from './developmentApp.js';
 import { prepareDevelopmentDatabase, seedDatabaseOnce } from './developmentDatabase.js';
-import { INBOX_PATH, findCode } from './inbox.js';
+import { INBOX_PATH } from './inbox.js';
+import { findCode } from './mailbox.js';
 import { TEST_LOGINS } from './seed/sampleData.js';
 import { startBackend } from './startBackend.js';
 

@@ -3,7 +3,7 @@
 import { DAY_MS, TIME_ZONE } from './limits.js';
 import { calculateProfit, calculateReward } from './money/rates.js';
 
-export const PROGRESS_WEEK_COUNT = 12;
+const PROGRESS_WEEK_COUNT = 12;
 
 const DAYS_PER_WEEK = 7;
 

@@ -26,7 +26,7 @@ function listActions(order) {
 }
 
 /** Takes the allowed action at each of `choiceIndexes` until the order ends. */
-function playActions({ declaredCount, count, choiceIndexes }) {
+function applyActions({ declaredCount, count, choiceIndexes }) {
   let order = { ...OPEN_ORDER, declaredCount };
   const entries = [];
   for (const choiceIndex of choiceIndexes) {
@@ -42,13 +42,13 @@ function playActions({ declaredCount, count, choiceIndexes }) {
   return { order, entries };
 }
 
-const playedOrders = fc
+const simulatedOrders = fc
   .record({
     declaredCount: fc.integer({ min: 10, max: 500 }),
     count: fc.integer({ min: 1, max: 500 }),
     choiceIndexes: fc.array(fc.nat(5), { maxLength: 12 }),
   })
-  .map(playActions);
+  .map(applyActions);
 
 describe('the transition table', () => {
   it('lets a recycler cancel, confirm and dispute', () => {
@@ -78,7 +78,7 @@ describe('planTransition', () => {
   });
 
   it('reserves the declared cost exactly while the order is held', () => {
-    const property = fc.property(playedOrders, ({ order, entries }) => {
+    const property = fc.property(simulatedOrders, ({ order, entries }) => {
       const expectedBani = HELD_STATUSES.includes(order.status) ? order.declaredCount * 25 : 0;
       assert.equal(calculateWalletChange(entries, 'collector').reservedBani, expectedBani);
     });
@@ -86,7 +86,7 @@ describe('planTransition', () => {
   });
 
   it('takes 25 bani and pays 20 for each settled bottle', () => {
-    const property = fc.property(playedOrders, ({ order: { finalCount = 0 }, entries }) => {
+    const property = fc.property(simulatedOrders, ({ order: { finalCount = 0 }, entries }) => {
       assert.equal(calculateWalletChange(entries, 'collector').balanceBani + finalCount * 25, 0);
       assert.equal(calculateWalletChange(entries, 'recycler').balanceBani, finalCount * 20);
     });

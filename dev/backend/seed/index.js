@@ -20,7 +20,7 @@ function createUser({ models, clock }, attributes) {
   return models.User.create({ ...attributes, createdAt: clock.now() });
 }
 
-async function playPickup(context, { recycler, collector }, pickup) {
+async function seedPickup(context, { recycler, collector }, pickup) {
   const { daysAgo, declaredCount, actualCount = declaredCount } = pickup;
   context.clock.setTime(Date.now() - daysAgo * DAY_MS);
   // Only the last pickup's notifications stay unread.
@@ -44,7 +44,7 @@ async function playPickup(context, { recycler, collector }, pickup) {
     await rateOrder(context, { orderId, userId: id, rating });
 }
 
-/** Plays the sample history through the real services. Runs inside the caller's transaction. */
+/** Creates the sample history through the real services. Runs inside the caller's transaction. */
 export async function seedDatabase(serverContext) {
   const context = { ...serverContext, clock: createAdjustableClock() };
 
@@ -56,7 +56,7 @@ export async function seedDatabase(serverContext) {
     fields: { ...TEST_RECYCLER_ADDRESS, label: 'Acasă' },
   });
   await addFunds(context, collector.id, COLLECTOR_FUNDS_BANI);
-  for (const pickup of PAST_PICKUPS) await playPickup(context, { recycler, collector }, pickup);
+  for (const pickup of PAST_PICKUPS) await seedPickup(context, { recycler, collector }, pickup);
 
   for (const [index, { displayName, order }] of HOUSEHOLDS.entries()) {
     context.clock.setTime(Date.now() - (index + 1) * 40 * MINUTE_MS);

@@ -1,6 +1,7 @@
 import { accept, reject } from './parseResult.js';
 
 const IBAN_LENGTH = 24;
+const IBAN_ENDING_LENGTH = 4;
 /** Spaces, dots, dashes, and the invisible marks that banking apps add to copied text. */
 const SEPARATORS = /[\s.\-\u200b-\u2015\u202a-\u202e]/g;
 
@@ -35,4 +36,9 @@ export function parseIban(text) {
 /** Groups a whole or partly typed IBAN in fours. */
 export function formatIban(text) {
   return normalizeIban(text).replace(/(.{4})(?=.)/g, '$1 ');
+}
+
+/** The only part of an IBAN that a notification or a mail may show. */
+export function getIbanEnding(iban) {
+  return iban.slice(-IBAN_ENDING_LENGTH);
 }

@@ -13,10 +13,6 @@ export function calculateReward(bottleCount) {
   return bottleCount * RECYCLER_RATE_BANI;
 }
 
-export function calculatePlatformFee(bottleCount) {
-  return bottleCount * PLATFORM_FEE_BANI;
-}
-
 export function calculateCost(bottleCount) {
   return bottleCount * COLLECTOR_PRICE_BANI;
 }
@@ -42,7 +38,7 @@ export function calculateSettlement(declaredCount, actualCount) {
   return {
     finalCount,
     rewardBani: calculateReward(finalCount),
-    platformFeeBani: calculatePlatformFee(finalCount),
+    platformFeeBani: finalCount * PLATFORM_FEE_BANI,
     costBani: calculateCost(finalCount),
     refundBani: calculateCost(declaredCount - finalCount),
   };

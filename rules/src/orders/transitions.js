@@ -117,6 +117,12 @@ export function canTransition({ status, role = 'stranger' }, action) {
   return TRANSITIONS[action].from === status && TRANSITIONS[action].actor === role;
 }
 
+/** Throws unless `userId` is the order's recycler or its current collector. */
+export function assertOrderParty(order, userId) {
+  if (getOrderRole(order, userId) !== 'stranger') return;
+  throw new RuleError(order.status === 'open' ? 'forbidden' : 'order_not_found');
+}
+
 /** Throws unless `userId` is the `actor` of `order` and the order has the status `from`. */
 export function assertOrderAccess(order, userId, { actor, from }) {
   const role = getOrderRole(order, userId);
@@ -127,8 +133,8 @@ export function assertOrderAccess(order, userId, { actor, from }) {
   if (actor === 'collector' && order.previousCollectorId === userId) {
     throw new RuleError('claim_ended');
   }
-  const isVisible = role !== 'stranger' || order.status === 'open';
-  throw new RuleError(isVisible ? 'forbidden' : 'order_not_found');
+  assertOrderParty(order, userId);
+  throw new RuleError('forbidden');
 }
 
 /** A confirmation completes the order only when both parties entered the same count. */

@@ -1,6 +1,5 @@
 export * from './doorDetails.js';
 export * from './messages.js';
-export * from './parties.js';
 export * from './runRoute.js';
 export * from './runSuggestion.js';
 export * from './trust.js';

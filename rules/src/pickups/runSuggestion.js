@@ -6,9 +6,9 @@ import { calculateCost, calculateProfit } from '../money/rates.js';
 export const RUN_CANDIDATE_COUNT = 60;
 export const MAX_SKIPPED_ORDERS = 20;
 /** A shorter run counts as this long. Otherwise ten bottles next door would beat any real run. */
-export const MIN_RUN_DISTANCE_KM = 1;
+const MIN_RUN_DISTANCE_KM = 1;
 
-export function calculateProfitPerKm({ profitBani, distanceKm }) {
+function calculateProfitPerKm({ profitBani, distanceKm }) {
   return profitBani / Math.max(distanceKm, MIN_RUN_DISTANCE_KM);
 }
 

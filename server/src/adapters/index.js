@@ -1,3 +1,4 @@
+import { systemClock } from './clock.js';
 import { createGateway } from './gateway.js';
 import { createIdentityProviders } from './identityProviders.js';
 import { createMailer } from './mailer.js';
@@ -5,7 +6,7 @@ import { createMailer } from './mailer.js';
 /** Builds everything through which the server reaches the outside world. */
 export function createAdapters(settings) {
   return {
-    clock: { now: () => new Date() },
+    clock: systemClock,
     mailer: createMailer(settings),
     gateway: createGateway(settings),
     identityProviders: createIdentityProviders(settings),

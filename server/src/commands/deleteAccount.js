@@ -2,6 +2,7 @@
 
 import { RuleError, parseEmail } from '@naveta/rules';
 
+import { systemClock } from '../adapters/clock.js';
 import { parseDatabaseUrl, readEnvironment } from '../config/settings.js';
 import { StartupError } from '../config/StartupError.js';
 import { runInTransaction } from '../db/transactions.js';
@@ -12,7 +13,7 @@ import { runCommand } from './runCommand.js';
 const USAGE = 'Usage: npm run account:delete -- EMAIL [FORFEIT_BANI]';
 
 async function deleteAccountByEmail(database, { email, forfeitBani }) {
-  const context = { ...database, clock: { now: () => new Date() } };
+  const context = { ...database, clock: systemClock };
   const user = await context.models.User.findOne({ where: { email } });
   if (!user) throw new StartupError(`No account has the address ${email}.`);
   try {

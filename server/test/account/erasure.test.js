@@ -5,7 +5,7 @@ import { assertBooksAgree, fetchWallet } from '../money/support.js';
 import { assertSuccess } from '../support/assertions.js';
 import { fetchOrder } from '../support/orders.js';
 import { startTestServer } from '../support/testServer.js';
-import { PAID_WITHDRAWAL, PERSONAL_DATA, createBusyAccount } from './busyAccount.js';
+import { PAID_WITHDRAWAL, PERSONAL_DATA, createPopulatedAccount } from './populatedAccount.js';
 
 const server = await startTestServer();
 
@@ -23,7 +23,7 @@ async function searchDatabase(value) {
   return tableNames;
 }
 
-const { user, collector, order } = await createBusyAccount(server);
+const { user, collector, order } = await createPopulatedAccount(server);
 const tableNamesBefore = {};
 for (const [field, value] of Object.entries(PERSONAL_DATA)) {
   tableNamesBefore[field] = await searchDatabase(value);

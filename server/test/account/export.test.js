@@ -3,10 +3,10 @@ import { describe, it } from 'node:test';
 
 import { assertError, assertSuccess } from '../support/assertions.js';
 import { startTestServer } from '../support/testServer.js';
-import { PAID_WITHDRAWAL, PERSONAL_DATA, createBusyAccount } from './busyAccount.js';
+import { PAID_WITHDRAWAL, PERSONAL_DATA, createPopulatedAccount } from './populatedAccount.js';
 
 const server = await startTestServer();
-const { user, collector } = await createBusyAccount(server);
+const { user, collector } = await createPopulatedAccount(server);
 const userExport = assertSuccess(await user.get('/me/export'));
 
 function listValuesIn(data, values) {

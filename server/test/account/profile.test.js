@@ -172,8 +172,7 @@ describe('a role switch', () => {
 
   it('is allowed once the claim has expired', async () => {
     const { collector } = await createClaimedOrder(server);
-    server.clock.advance(CLAIM_TIMEOUT_MS);
-    await server.runJobs();
+    await server.runJobsAfter(CLAIM_TIMEOUT_MS);
     assertSuccess(await switchRole(collector, 'recycler'));
   });
 });

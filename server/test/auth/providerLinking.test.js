@@ -138,8 +138,7 @@ describe("Apple's refresh token", () => {
     assert.equal(isRevoked('retried'), false);
 
     server.identityProvider.setMode('up');
-    server.clock.advance(MINUTE_MS);
-    await server.runJobs();
+    await server.runJobsAfter(MINUTE_MS);
     assert.equal(isRevoked('retried'), true);
   });
 });

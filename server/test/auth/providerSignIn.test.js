@@ -126,8 +126,7 @@ describe('provider flow', () => {
 
   it('is removed by the worker once abandoned', async () => {
     await startProviderFlow(server, 'google');
-    server.clock.advance(HOUR_MS);
-    await server.runJobs();
+    await server.runJobsAfter(HOUR_MS);
     assert.deepEqual(await server.selectRows('SELECT * FROM one_time_tokens'), []);
   });
 });

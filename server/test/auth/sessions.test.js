@@ -31,8 +31,7 @@ describe('token lifetime', () => {
 
   it('ends with the worker removing the token', async () => {
     const user = await server.createUser();
-    server.clock.advance(90 * DAY_MS + 1);
-    await server.runJobs();
+    await server.runJobsAfter(90 * DAY_MS + 1);
     assert.equal(await server.context.models.Session.count({ where: { userId: user.id } }), 0);
   });
 });

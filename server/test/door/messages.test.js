@@ -54,8 +54,9 @@ describe('sending a message', () => {
 
   it('stores one message when a request is repeated', async () => {
     const { collector, order } = await createClaimedOrder(server);
-    const send = () => postMessage(collector, order, { text: 'Hi' }, { idempotencyKey: 'key' });
-    await Promise.all([send(), send()]);
+    const sendWithKey = () =>
+      postMessage(collector, order, { text: 'Hi' }, { idempotencyKey: 'key' });
+    await Promise.all([sendWithKey(), sendWithKey()]);
     assert.deepEqual(await listMessageTexts(collector, order), ['Hi']);
   });
 
@@ -142,11 +143,11 @@ describe('message privacy', () => {
 
   it('replays a send without its text once the claim has ended', async () => {
     const { collector, order } = await createClaimedOrder(server);
-    const send = () =>
+    const sendWithKey = () =>
       postMessage(collector, order, { text: 'Flat 23?' }, { idempotencyKey: 'key' });
-    const { id } = assertSuccess(await send());
+    const { id } = assertSuccess(await sendWithKey());
     await releaseOrder(collector, order);
-    const { status, body } = await send();
+    const { status, body } = await sendWithKey();
     assert.deepEqual([status, body.id, body.text], [201, id, '']);
   });
 

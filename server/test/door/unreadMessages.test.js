@@ -22,8 +22,7 @@ async function listMessageNotifications(user) {
 }
 
 async function listMessageMailAfter(user, durationMs) {
-  server.clock.advance(durationMs);
-  await server.runJobs();
+  await server.runJobsAfter(durationMs);
   return server.mailbox.listMessages(user.email).filter(({ text }) => text.includes(NOTICE_TEXT));
 }
 
@@ -138,8 +137,7 @@ describe('the purge', () => {
     await sendText(collector, order);
     const messageCounts = [];
     for (const durationMs of [89 * DAY_MS, 2 * DAY_MS]) {
-      server.clock.advance(durationMs);
-      await server.runJobs();
+      await server.runJobsAfter(durationMs);
       messageCounts.push(
         await server.context.models.Message.count({ where: { orderId: order.id } }),
       );

@@ -61,19 +61,19 @@ describe('the language of a message', () => {
 
 describe('rate limits', () => {
   it('allow a burst of 100 writes', async () => {
-    const busyUser = await server.createRecycler();
+    const sender = await server.createRecycler();
     const responses = await Promise.all(
-      Array.from({ length: 100 }, () => busyUser.post('/notifications/read')),
+      Array.from({ length: 100 }, () => sender.post('/notifications/read')),
     );
     assert.deepEqual(countOutcomes(responses), { ok: 100 });
   });
 
   it('refuse a write past the limit, with Retry-After', async () => {
-    const busyUser = await server.createRecycler();
+    const sender = await server.createRecycler();
     for (let index = 0; index < WRITE_LIMIT.points; index += 1) {
-      await server.context.rateLimiter.consume(WRITE_LIMIT, busyUser.id);
+      await server.context.rateLimiter.consume(WRITE_LIMIT, sender.id);
     }
-    const response = await busyUser.post('/notifications/read');
+    const response = await sender.post('/notifications/read');
     assertError(response, 429, 'rate_limited');
     assert.match(response.headers.get('retry-after'), /^\d{1,2}$/);
   });

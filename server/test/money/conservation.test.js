@@ -5,7 +5,7 @@ import { DAY_MS } from '@naveta/rules';
 import fc from 'fast-check';
 
 import { STEPS } from './randomActions.js';
-import { assertBooksAgree, runJobsAfter, sendDeposit, startAuditedServer } from './support.js';
+import { assertBooksAgree, sendDeposit, startAuditedServer } from './support.js';
 
 const RUN_OPTIONS = { seed: 20270108, numRuns: 4, endOnFailure: true };
 const STEP_COUNT = 120;
@@ -28,7 +28,7 @@ const TOTALS_SQL = `
 
 const server = await startAuditedServer();
 
-// The clock moves only when told to, so that a seed plays the same run on any machine.
+// The clock moves only when told to, so that a seed produces the same run on any machine.
 let nowMs = Date.now();
 mock.method(server.clock, 'now', () => new Date(nowMs));
 mock.method(server.clock, 'advance', (durationMs) => (nowMs += durationMs));
@@ -62,7 +62,7 @@ async function assertMoneyConserved() {
   await assertBooksAgree(server);
 }
 
-async function playSteps(steps) {
+async function executeSteps(steps) {
   const fixture = await createFixture();
   for (const { name, seed } of steps) {
     server.clock.advance(STEP_DURATION_MS);
@@ -78,11 +78,11 @@ async function selectValues(sql) {
 it('random actions, retries, decisions and clock jumps', async (testContext) => {
   await testContext.test('conserve money after every step', () => {
     const steps = fc.array(stepArbitrary, { minLength: STEP_COUNT, maxLength: STEP_COUNT });
-    return fc.assert(fc.asyncProperty(steps, playSteps), RUN_OPTIONS);
+    return fc.assert(fc.asyncProperty(steps, executeSteps), RUN_OPTIONS);
   });
 
   await testContext.test('credit exactly the payments that the gateway charged', async () => {
-    await runJobsAfter(server, DAY_MS);
+    await server.runJobsAfter(DAY_MS);
     const chargedIds = [...server.gateway.payments.values()]
       .filter((payment) => payment.status === 'succeeded')
       .map((payment) => payment.payment_id);

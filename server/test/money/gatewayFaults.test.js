@@ -17,7 +17,6 @@ import {
   fetchBalance,
   fetchOutcome,
   findViewRow,
-  runJobsAfter,
   sendDeposit,
   startAuditedServer,
 } from './support.js';
@@ -63,13 +62,13 @@ describe('a payment id that is already used, 400 HE_01', () => {
 describe('no such payment, 404 HE_02', () => {
   it('stays pending while the charge may be in flight', async () => {
     const created = await saveUnsentDeposit();
-    await runJobsAfter(server, DEPOSIT_TIMEOUT_MS / 2);
+    await server.runJobsAfter(DEPOSIT_TIMEOUT_MS / 2);
     assert.deepEqual(await fetchOutcome(created), ['pending', 0]);
   });
 
   it('fails after the timeout', async () => {
     const created = await saveUnsentDeposit();
-    await runJobsAfter(server, DEPOSIT_TIMEOUT_MS);
+    await server.runJobsAfter(DEPOSIT_TIMEOUT_MS);
     assert.deepEqual(await fetchOutcome(created), ['failed', 0]);
   });
 
@@ -77,21 +76,21 @@ describe('no such payment, 404 HE_02', () => {
     const created = await saveUnsentDeposit();
     const beforeReply = () => server.clock.advance(DEPOSIT_TIMEOUT_MS);
     gateway.queueFault('retrieve', { beforeReply });
-    await runJobsAfter(server, 5000);
+    await server.runJobsAfter(5000);
     assert.deepEqual(await fetchOutcome(created), ['pending', 0]);
   });
 
   it("does not fail on a proxy's own 404 page", async () => {
     const created = await saveUnsentDeposit();
     gateway.queueFault('retrieve', { rawBody: '<h1>Not Found</h1>' });
-    await runJobsAfter(server, DAY_MS);
+    await server.runJobsAfter(DAY_MS);
     assert.deepEqual(await fetchOutcome(created), ['pending', 0]);
   });
 
   it('hands a payment that the gateway once showed to the operator', async () => {
     const { deposit } = await createDeposit(server, { token: 'challenge' });
     gateway.payments.delete(deposit.id);
-    await runJobsAfter(server, DAY_MS);
+    await server.runJobsAfter(DAY_MS);
     const row = await findViewRow(server, 'stuck_deposits', deposit.id);
     assert.deepEqual([row.status, row.problem], ['pending', 'not_found']);
   });
@@ -120,7 +119,7 @@ describe('a bad API key, 401 IR_01', () => {
   it('leaves a deposit pending when only its lookup is refused', async () => {
     const created = await createDeposit(server, { fault: { dropReply: true } });
     gateway.queueFault('retrieve', fault);
-    await runJobsAfter(server, DAY_MS);
+    await server.runJobsAfter(DAY_MS);
     assert.deepEqual(await fetchOutcome(created), ['pending', 0]);
   });
 });
@@ -171,7 +170,7 @@ describe('an unknown outcome', () => {
     it(`answers pending after ${name}, and credits the charge within 5 s`, async () => {
       const created = await createDeposit(server, { fault });
       assert.equal(created.deposit.status, 'pending');
-      await runJobsAfter(server, 5000);
+      await server.runJobsAfter(5000);
       assert.deepEqual(await fetchOutcome(created), ['done', 98_00]);
     });
   }
@@ -179,21 +178,21 @@ describe('an unknown outcome', () => {
   it('credits a charge whose process was killed before it read the answer', async () => {
     const created = await saveUnsentDeposit();
     await context.gateway.createPayment(created.deposit, { wallet: GOOGLE_WALLET });
-    await runJobsAfter(server, 5000);
+    await server.runJobsAfter(5000);
     assert.deepEqual(await fetchOutcome(created), ['done', 98_00]);
   });
 
   it('credits after an outage of days', async () => {
     const created = await createDeposit(server, { fault: { dropReply: true } });
     gateway.setMode('down');
-    await runJobsAfter(server, 3 * DAY_MS);
+    await server.runJobsAfter(3 * DAY_MS);
     gateway.setMode('up');
-    await runJobsAfter(server, DAY_MS);
+    await server.runJobsAfter(DAY_MS);
     assert.deepEqual(await fetchOutcome(created), ['done', 98_00]);
   });
 
   it('credits once when the worker sees the charge before the request does', async () => {
-    const fault = { beforeReply: () => runJobsAfter(server, 5000) };
+    const fault = { beforeReply: () => server.runJobsAfter(5000) };
     assert.deepEqual(await fetchOutcome(await createDeposit(server, { fault })), ['done', 98_00]);
   });
 
@@ -211,7 +210,7 @@ describe('a stalled gateway', () => {
     const created = await createDeposit(server);
     assert.equal(created.deposit.status, 'pending');
     gateway.setMode('up');
-    await runJobsAfter(server, 5000);
+    await server.runJobsAfter(5000);
     assert.deepEqual(await fetchOutcome(created), ['done', 98_00]);
   });
 

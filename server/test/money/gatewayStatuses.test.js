@@ -11,7 +11,6 @@ import {
   fetchOutcome,
   findViewRow,
   listNotifications,
-  runJobsAfter,
   startAuditedServer,
 } from './support.js';
 
@@ -31,7 +30,7 @@ describe('succeeded', () => {
   for (const payment of [{ amount: 10_00 }, { currency: 'EUR' }, { amount_received: 99_99 }]) {
     it(`hands ${JSON.stringify(payment)} to the operator, and credits nothing`, async () => {
       const created = await createDepositAnswered(payment);
-      await runJobsAfter(server, DAY_MS);
+      await server.runJobsAfter(DAY_MS);
       assert.deepEqual(await fetchOutcome(created), ['pending', 0]);
       const row = await findViewRow(server, 'stuck_deposits', created.deposit.id);
       assert.equal(row.problem, 'mismatched');
@@ -40,7 +39,7 @@ describe('succeeded', () => {
 
   it("credits nothing for another payment's answer", async () => {
     const created = await createDepositAnswered({ payment_id: 'pay_other' });
-    await runJobsAfter(server, DAY_MS);
+    await server.runJobsAfter(DAY_MS);
     assert.deepEqual(await fetchOutcome(created), ['pending', 0]);
   });
 });
@@ -67,7 +66,7 @@ describe('a status that needs the operator', () => {
   ]) {
     it(`keeps ${status} pending, and lists it as stuck`, async () => {
       const created = await createDepositAnswered({ status });
-      await runJobsAfter(server, DAY_MS);
+      await server.runJobsAfter(DAY_MS);
       assert.deepEqual(await fetchOutcome(created), ['pending', 0]);
       const row = await findViewRow(server, 'stuck_deposits', created.deposit.id);
       assert.equal(row.gateway_status, status);
@@ -78,15 +77,15 @@ describe('a status that needs the operator', () => {
 describe('processing', () => {
   it('is never failed, however long it lasts', async () => {
     const created = await createDepositAnswered({ status: 'processing' });
-    await runJobsAfter(server, 7 * DAY_MS);
+    await server.runJobsAfter(7 * DAY_MS);
     assert.deepEqual(await fetchOutcome(created), ['pending', 0]);
   });
 
   it('is credited by the worker once it succeeds, with no webhook', async () => {
     const created = await createDepositAnswered({ status: 'processing' });
-    await runJobsAfter(server, 5000);
+    await server.runJobsAfter(5000);
     gateway.updatePayment(created.deposit.id, { status: 'succeeded' });
-    await runJobsAfter(server, MINUTE_MS);
+    await server.runJobsAfter(MINUTE_MS);
     assert.deepEqual(await fetchOutcome(created), ['done', 98_00]);
   });
 
@@ -97,7 +96,7 @@ describe('processing', () => {
     it(`notifies the user when it ends as ${status}`, async () => {
       const { user, deposit } = await createDepositAnswered({ status: 'processing' });
       gateway.updatePayment(deposit.id, { status });
-      await runJobsAfter(server, MINUTE_MS);
+      await server.runJobsAfter(MINUTE_MS);
       assert.match((await listNotifications(user))[0].text, expectedText);
     });
   }
@@ -111,13 +110,13 @@ describe('a status that waits for the customer', () => {
   ]) {
     it(`keeps a fresh ${status} pending`, async () => {
       const created = await createDepositAnswered({ status });
-      await runJobsAfter(server, DEPOSIT_TIMEOUT_MS / 2);
+      await server.runJobsAfter(DEPOSIT_TIMEOUT_MS / 2);
       assert.deepEqual(await fetchOutcome(created), ['pending', 0]);
     });
 
     it(`cancels a stale ${status} at the gateway, and then fails the deposit`, async () => {
       const created = await createDepositAnswered({ status });
-      await runJobsAfter(server, DEPOSIT_TIMEOUT_MS);
+      await server.runJobsAfter(DEPOSIT_TIMEOUT_MS);
       assert.equal(gateway.payments.get(created.deposit.id).status, 'cancelled');
       assert.deepEqual(await fetchOutcome(created), ['failed', 0]);
     });

@@ -75,11 +75,6 @@ export async function listNotifications(user) {
   return assertSuccess(await user.get('/notifications')).notifications;
 }
 
-export async function runJobsAfter(server, durationMs) {
-  server.clock.advance(durationMs);
-  await server.runJobs();
-}
-
 /** Calls `operator.<functionName>` with bound parameters, and returns its result. */
 export async function callOperator(server, functionName, ...values) {
   const placeholders = values.map((value, index) => `$${index + 1}`).join(', ');

@@ -5,13 +5,7 @@ import { describe, it } from 'node:test';
 import { HOUR_MS } from '@naveta/rules';
 
 import { assertError } from '../support/assertions.js';
-import {
-  createDeposit,
-  fetchOutcome,
-  findViewRow,
-  runJobsAfter,
-  startAuditedServer,
-} from './support.js';
+import { createDeposit, fetchOutcome, findViewRow, startAuditedServer } from './support.js';
 
 const server = await startAuditedServer();
 const { gateway } = server;
@@ -89,7 +83,7 @@ describe('a signed webhook', () => {
       gateway.queueFault('retrieve', { error });
       await gateway.disputePayment(deposit.id);
       await server.runJobs();
-      await runJobsAfter(server, HOUR_MS);
+      await server.runJobsAfter(HOUR_MS);
       assert.ok(await findViewRow(server, 'charged_back_deposits', deposit.id));
     });
   }

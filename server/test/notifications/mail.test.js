@@ -24,7 +24,7 @@ async function deliverMessages(user) {
   return server.mailbox.listMessages(user.email);
 }
 
-async function playEveryOrderEvent(parties) {
+async function triggerEveryOrderEvent(parties) {
   await createCompletedOrder(server, parties);
   for (const bottleCount of [0, 20]) {
     const { order } = await createDisputedOrder(server, parties);
@@ -38,8 +38,7 @@ async function playEveryOrderEvent(parties) {
   await createClaimedOrder(server, parties);
   await createPickedUpOrder(server, parties);
   for (const hourCount of [21, 16, 36]) {
-    server.clock.advance(hourCount * HOUR_MS);
-    await server.runJobs();
+    await server.runJobsAfter(hourCount * HOUR_MS);
   }
 }
 
@@ -48,7 +47,7 @@ describe('order mail', () => {
     it(`has a complete ${language} text for each of the 13 kinds`, async () => {
       const recycler = await server.createRecycler({ language });
       const collector = await server.createCollector({ language });
-      await playEveryOrderEvent({ recycler, collector });
+      await triggerEveryOrderEvent({ recycler, collector });
 
       const where = { userId: [recycler.id, collector.id] };
       assert.equal(

@@ -13,9 +13,9 @@ import {
   startAuditedServer,
 } from '../money/support.js';
 import {
-  createClaimedOrder,
   createCompletedOrder,
   createDisputedOrder,
+  createReleasedOrder,
   sendOrderAction,
 } from '../support/orders.js';
 import { MORNING_SQL_BLOCKS, createOperator, runPsql } from './support.js';
@@ -32,8 +32,7 @@ const WAITING_VIEWS = [
 const server = await startAuditedServer();
 
 async function createReport() {
-  const { recycler, collector, order } = await createClaimedOrder(server);
-  await sendOrderAction(collector, order, 'release');
+  const { recycler, order } = await createReleasedOrder(server);
   await sendOrderAction(recycler, order, 'answer', { question: 'bottles_taken', answer: true });
   return (await server.selectRows('SELECT id, reported_id FROM reports'))[0];
 }

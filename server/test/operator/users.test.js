@@ -16,6 +16,7 @@ import {
   createClaimedOrder,
   createOpenOrder,
   createPickedUpOrder,
+  createReleasedOrder,
   fetchOrder,
   postOrder,
   sendOrderAction,
@@ -25,12 +26,6 @@ const server = await startAuditedServer();
 
 function suspendUser(user) {
   return applyDecision(server, 'suspend_user', user.id, 'Reported three times');
-}
-
-async function createReleasedOrder(options) {
-  const created = await createClaimedOrder(server, options);
-  assertSuccess(await sendOrderAction(created.collector, created.order, 'release'));
-  return created;
 }
 
 describe('operator.suspend_user', () => {
@@ -122,7 +117,7 @@ describe('operator.reinstate_user', () => {
 
 describe('reports', () => {
   async function createReport() {
-    const { recycler, collector, order } = await createReleasedOrder();
+    const { recycler, collector, order } = await createReleasedOrder(server);
     const body = { question: 'bottles_taken', answer: true };
     assertSuccess(await sendOrderAction(recycler, order, 'answer', body));
     const sql = 'SELECT * FROM operator.open_reports WHERE order_id = $1';
@@ -161,11 +156,11 @@ describe('views of repeated conduct', () => {
   });
 
   it('list a collector from the third release', async () => {
-    const { collector } = await createReleasedOrder();
+    const { collector } = await createReleasedOrder(server);
     const findRow = () => findViewRow(server, 'repeated_releases', collector.id);
-    await createReleasedOrder({ collector });
+    await createReleasedOrder(server, { collector });
     assert.equal(await findRow(), undefined);
-    await createReleasedOrder({ collector });
+    await createReleasedOrder(server, { collector });
     assert.equal((await findRow()).release_count, 3);
   });
 });

@@ -107,8 +107,7 @@ describe('the collector', () => {
 
   it('sees nothing private after an expiry', async () => {
     const scenario = await createClaimedOrder(server, PRIVATE_FIELDS);
-    server.clock.advance(CLAIM_TIMEOUT_MS);
-    await server.runJobs();
+    await server.runJobsAfter(CLAIM_TIMEOUT_MS);
     await assertSeesNothingPrivate(scenario.collector, scenario);
   });
 

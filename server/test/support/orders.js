@@ -41,6 +41,12 @@ export async function createClaimedOrder(server, options) {
   return { recycler, collector, order: assertSuccess(await sendClaim(collector, order)) };
 }
 
+export async function createReleasedOrder(server, options) {
+  const { recycler, collector, order } = await createClaimedOrder(server, options);
+  const response = await sendOrderAction(collector, order, 'release', { reason: 'nobody_home' });
+  return { recycler, collector, order: assertSuccess(response) };
+}
+
 export async function createPickedUpOrder(server, { actualCount, ...options } = {}) {
   const { recycler, collector, order } = await createClaimedOrder(server, options);
   const body = { actualCount: actualCount ?? order.declaredCount };

@@ -32,6 +32,10 @@ export async function startTestServer({ testContext, template, ...options } = {}
     databaseUrl: database.url,
     anonymous: createHttpClient(backend.url),
     selectRows: (sql, bind) => selectRows(backend.context, sql, bind),
+    runJobsAfter(durationMs) {
+      backend.clock.advance(durationMs);
+      return backend.runJobs();
+    },
     createUser,
     createRecycler: (attributes) => createUser({ activeRole: 'recycler', ...attributes }),
     createCollector: (attributes) =>

@@ -1,14 +1,14 @@
+import { getIbanEnding } from '@naveta/rules';
+
 import { lockCaller, lockUsers } from '../../users/locks.js';
 import { incrementRevisions } from '../../users/revision.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 import { assertCanLeaveRole, listCounterpartyIds } from '../orders/userData.js';
 
-const VISIBLE_IBAN_LENGTH = 4;
-
 /** Sends the security mail if `iban` differs from that of `user`, who is locked. Null removes it. */
 export async function notifyIbanChange(context, user, iban) {
   if (iban === user.iban) return;
-  const params = iban ? { ibanEnding: iban.slice(-VISIBLE_IBAN_LENGTH) } : { variant: 'removed' };
+  const params = iban ? { ibanEnding: getIbanEnding(iban) } : { variant: 'removed' };
   await notifyUser(context, user, { kind: 'iban_changed', params, mail: 'always' });
 }
 

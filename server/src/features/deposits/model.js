@@ -1,8 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { DataTypes, Transaction } from 'sequelize';
-
-import { assertInTransaction } from '../../db/transactions.js';
+import { DataTypes } from 'sequelize';
 
 export const DEPOSIT_ID_PATTERN = /^dep_[0-9a-f]{26}$/;
 
@@ -35,10 +33,4 @@ export function defineDepositModels(sequelize) {
     endedAt: DataTypes.DATE,
     reversedAt: DataTypes.DATE,
   });
-}
-
-/** Locks a deposit until the transaction ends. Call it before locking its user. */
-export function lockDeposit({ models }, depositId) {
-  assertInTransaction('lockDeposit');
-  return models.Deposit.findByPk(depositId, { lock: Transaction.LOCK.NO_KEY_UPDATE });
 }

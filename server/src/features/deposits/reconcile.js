@@ -5,7 +5,7 @@ import { HOUR_MS, MINUTE_MS } from '@naveta/rules';
 import { runInTransaction } from '../../db/transactions.js';
 import { lockUser } from '../../users/locks.js';
 import { incrementRevisions } from '../../users/revision.js';
-import { lockDeposit } from './model.js';
+import { lockDeposit } from './locks.js';
 import { creditDeposit, failDeposit, notifyDepositOutcome } from './outcomes.js';
 
 /** Time for 3-D Secure. It is also far longer than a charge request can stay in flight. */

@@ -5,7 +5,7 @@ import { MINUTE_MS, RuleError, calculateDeposit } from '@naveta/rules';
 import { runInTransaction } from '../../db/transactions.js';
 import { assertUserActive, lockCaller } from '../../users/locks.js';
 import { incrementRevisions } from '../../users/revision.js';
-import { lockDeposit } from './model.js';
+import { lockDeposit } from './locks.js';
 import { failDeposit } from './outcomes.js';
 import { applyReport, lookUpPayment } from './reconcile.js';
 import { toDepositView } from './view.js';

@@ -1,7 +1,7 @@
 import { formatMoney } from '@naveta/rules';
 
 import { createRowJob } from '../../worker/jobFactories.js';
-import { lockDeposit } from '../deposits/model.js';
+import { lockDeposit } from '../deposits/locks.js';
 import { failDeposit, notifyDepositOutcome, reverseDeposit } from '../deposits/outcomes.js';
 import { resolveDispute } from '../orders/service.js';
 import { payWithdrawal, rejectWithdrawal } from '../withdrawals/service.js';

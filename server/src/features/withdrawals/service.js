@@ -5,6 +5,7 @@ import {
   assertFundsAvailable,
   buildWithdrawalEntries,
   buildWithdrawalRefundEntries,
+  getIbanEnding,
 } from '@naveta/rules';
 import { Transaction } from 'sequelize';
 
@@ -23,7 +24,7 @@ function notifyWithdrawalStep(context, user, withdrawal, kind) {
       amountBani,
       feeBani,
       totalBani: amountBani + feeBani,
-      ibanEnding: iban.slice(-4),
+      ibanEnding: getIbanEnding(iban),
       reference,
       rejectionReason,
     },

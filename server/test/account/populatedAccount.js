@@ -82,7 +82,7 @@ async function moveMoney(server, user) {
 }
 
 /** Creates an account that has used every feature, and that nothing keeps from being deleted. */
-export async function createBusyAccount(server) {
+export async function createPopulatedAccount(server) {
   const user = await signUp(server);
   const { collector, order } = await runOrders(server, user);
   await moveMoney(server, user);
