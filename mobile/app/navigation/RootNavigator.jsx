@@ -8,6 +8,7 @@ import { usePreferences } from '../../context/PreferencesContext';
 import { useCurrentUserQuery, useSession } from '../../context/SessionContext';
 import { useNotifier } from '../../hooks/notifications/useNotifier';
 import { useUserFieldSync } from '../../hooks/account/useUserFieldSync';
+import { useExpiredClaimRemoval } from '../../hooks/orders/useExpiredClaimRemoval';
 import { useAppTheme } from '../../styles';
 import { createNavigationTheme } from '../../styles/libraryThemes';
 import { getSessionStage, routesByStage } from '../routes';
@@ -18,6 +19,7 @@ const Stack = createNativeStackNavigator();
 function SignedInEffects() {
   useUserFieldSync('language', usePreferences().language);
   useNotifier();
+  useExpiredClaimRemoval();
   return null;
 }
 

@@ -1,4 +1,4 @@
-import { HELD_STATUSES, LIVE_STATUSES } from '@naveta/rules';
+import { canTransition, HELD_STATUSES, LIVE_STATUSES } from '@naveta/rules';
 import {
   CURRENT_USER_KEY,
   MESSAGES_KEY,
@@ -42,6 +42,18 @@ function dropEndedClaims(queryClient, orders) {
 export function applyPollChange(queryClient, orders) {
   dropEndedClaims(queryClient, orders);
   for (const queryKey of REVISION_DEPENDENT_KEYS) queryClient.invalidateQueries({ queryKey });
+}
+
+/** Removes the claims whose deadline is before `now`, with their addresses and messages. */
+export function removeExpiredClaims(queryClient, now) {
+  const { data: body, dataUpdatedAt: updatedAt } = queryClient.getQueryState(MY_ORDERS_KEY) ?? {};
+  const isExpired = (order) => canTransition(order, 'pickup') && Date.parse(order.deadlineAt) < now;
+  if (!body?.orders.some(isExpired)) return;
+
+  const orders = body.orders.filter((order) => !isExpired(order));
+  // Without the etag, the next poll fetches the whole list again.
+  queryClient.setQueryData(MY_ORDERS_KEY, { revision: body.revision, orders }, { updatedAt });
+  dropEndedClaims(queryClient, orders);
 }
 
 function mergeOrder(orders, order) {

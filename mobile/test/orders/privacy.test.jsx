@@ -1,3 +1,4 @@
+import { CLAIM_TIMEOUT_MS, HOUR_MS, MINUTE_MS } from '@naveta/rules';
 import { screen } from '@testing-library/react-native';
 import { POLL_INTERVAL_MS } from '../../hooks/orders/useMyOrders';
 import { advanceTime } from '../support';
@@ -75,4 +76,23 @@ test('an expiry drops the private data of the order on screen', async () => {
   await advanceTime(POLL_INTERVAL_MS);
   await expectNoPrivateValues(app);
   expect(screen.queryByText(ADDRESS_TEXT)).toBeNull();
+});
+
+describe('while offline', () => {
+  async function stayOffline(durationMs) {
+    const { app } = await renderCachedClaim();
+    await app.setOffline(true);
+    jest.setSystemTime(Date.now() + durationMs);
+    await advanceTime(MINUTE_MS);
+    return app;
+  }
+
+  test('the address stays until the deadline', async () => {
+    await stayOffline(CLAIM_TIMEOUT_MS - HOUR_MS);
+    expect(screen.getByText(ADDRESS_TEXT)).toBeOnTheScreen();
+  });
+
+  test('the deadline drops the private data', async () => {
+    await expectNoPrivateValues(await stayOffline(CLAIM_TIMEOUT_MS));
+  });
 });
