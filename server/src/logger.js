@@ -1,5 +1,8 @@
 import pino from 'pino';
 
+/** One write for many lines. pino flushes the rest when the process exits. */
+const BUFFERED_OUTPUT = { sync: false, minLength: 8192, periodicFlush: 200 };
+
 /**
  * Messages from PostgreSQL, SMTP and HTTP clients can quote a user's data, so an error that carries
  * a code is logged by that code and its stack frames alone.
@@ -17,6 +20,6 @@ function serializeError(error) {
 }
 
 /** Writes JSON lines. Log an error as `logger.error({ error }, 'what failed')`. */
-export function createLogger(level, destination = pino.destination({ sync: false })) {
+export function createLogger(level, destination = pino.destination(BUFFERED_OUTPUT)) {
   return pino({ level, errorKey: 'error', serializers: { error: serializeError } }, destination);
 }

@@ -1,3 +1,4 @@
+import { markPrepared } from '../../../db/preparedStatements.js';
 import { selectRow, selectRows } from '../../../db/query.js';
 
 const MAX_COMPLETION_COUNT = 8;
@@ -23,11 +24,12 @@ const FIND_BY_KEY_SQL = `
   WHERE key = ${ANY_KEY_SQL}`;
 
 // The order of completions approximates search/ranking.js, which then ranks them exactly.
+// The subquery hides the number of prefixes, so that PostgreSQL reuses one plan.
 const FIND_BY_KEY_OR_PREFIX_SQL = `
   ${FIND_BY_KEY_SQL}
   UNION ALL
   SELECT prefix, true, completion.locality
-  FROM unnest($prefixes::text[]) AS prefix,
+  FROM unnest((SELECT $prefixes::text[])) AS prefix,
   LATERAL (
     SELECT ${LOCALITY_SQL}
     FROM places.localities AS locality
@@ -48,7 +50,7 @@ export async function findLocalitiesByName(context, { keys, prefixes, position }
   if (keys.length === 0) return [];
   const { lat = null, lng = null } = position ?? {};
   const sql = prefixes.length > 0 ? FIND_BY_KEY_OR_PREFIX_SQL : FIND_BY_KEY_SQL;
-  return selectRows(context, sql, { keys: keys.join(' '), prefixes, lat, lng });
+  return selectRows(context, markPrepared(sql), { keys: keys.join(' '), prefixes, lat, lng });
 }
 
 /** Returns the locality that a point most likely belongs to, however far away. */

@@ -1,3 +1,4 @@
+import { markPrepared } from '../../../db/preparedStatements.js';
 import { selectRows } from '../../../db/query.js';
 import { ANY_KEY_SQL, LOCALITY_SQL } from '../localities/queries.js';
 import { isGivenName } from '../text/givenNames.js';
@@ -75,5 +76,5 @@ export function findStreetCandidates(context, requests, { position, ...options }
   const { lat = null, lng = null } = position ?? {};
   const queries = requests.map((request) => createTextQuery(request, options));
   const numberLists = requests.map(({ parse }) => `{${listNumbersToFetch(parse).join()}}`);
-  return selectRows(context, FIND_STREETS_SQL, { queries, numberLists, lat, lng });
+  return selectRows(context, markPrepared(FIND_STREETS_SQL), { queries, numberLists, lat, lng });
 }
