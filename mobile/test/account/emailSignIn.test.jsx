@@ -3,15 +3,22 @@ import { SIGN_IN_CODE_LIFETIME_MS } from '@naveta/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
-import { advanceTime, createFakeBackend, renderApp } from '../support';
-import { failRoute, listRequests, pasteText, pressButton, waitForRoute } from './steps';
+import {
+  advanceTime,
+  createFakeBackend,
+  fillField,
+  pressButton,
+  renderApp,
+  waitForRoute,
+} from '../support';
+import { failRoute, listRequests } from './support';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
 
 const EMAIL = 'ana.pop@example.com';
 
 async function submitEmail(text = EMAIL) {
-  await pasteText('E-mail address', text);
+  await fillField('E-mail address', text);
   await pressButton('Continue with e-mail');
 }
 
@@ -63,8 +70,8 @@ describe('Welcome', () => {
 describe('Code', () => {
   test('takes a new user through the name and the role to Home', async () => {
     const app = await openCodeScreen();
-    await pasteText('Sign-in code', SIGN_IN_CODE);
-    await pasteText('Display name', ' Ana ');
+    await fillField('Sign-in code', SIGN_IN_CODE);
+    await fillField('Display name', ' Ana ');
     await pressButton('Continue');
     await pressButton(/Recycler/);
     await waitForRoute(app, 'Home');
@@ -75,26 +82,26 @@ describe('Code', () => {
     const backend = createFakeBackend();
     backend.createUser({ email: EMAIL, activeRole: 'collector' });
     const app = await openCodeScreen(backend);
-    await pasteText('Sign-in code', SIGN_IN_CODE);
+    await fillField('Sign-in code', SIGN_IN_CODE);
     await waitForRoute(app, 'Map');
   });
 
   test.each([' 012 345 ', 'Your sign-in code is 012345.'])('accepts the paste %j', async (text) => {
     const app = await openCodeScreen();
-    await pasteText('Sign-in code', text);
+    await fillField('Sign-in code', text);
     await waitForRoute(app, 'DisplayName');
   });
 
   test('does not cut seven pasted digits down to six', async () => {
     const { backend } = await openCodeScreen();
-    await pasteText('Sign-in code', '0123456');
+    await fillField('Sign-in code', '0123456');
     await screen.findByText('The code has six digits.');
     expect(listRequests(backend, 'POST /auth/session')).toEqual([]);
   });
 
   test('empties the field after a wrong code', async () => {
     await openCodeScreen();
-    await pasteText('Sign-in code', '999999');
+    await fillField('Sign-in code', '999999');
     await screen.findByText(/This code is wrong/);
     expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
   });
@@ -102,7 +109,7 @@ describe('Code', () => {
   test('keeps the digits for a retry after a server fault', async () => {
     const app = await openCodeScreen();
     const restoreRoute = failRoute(app.backend, 'POST /auth/session', 'internal_error');
-    await pasteText('Sign-in code', SIGN_IN_CODE);
+    await fillField('Sign-in code', SIGN_IN_CODE);
     await screen.findByText(/went wrong on our side/);
     restoreRoute();
     await pressButton('Sign in');
@@ -134,7 +141,7 @@ describe('Code', () => {
 
   test('leaves no pending code on the device after the sign-in', async () => {
     const app = await openCodeScreen();
-    await pasteText('Sign-in code', SIGN_IN_CODE);
+    await fillField('Sign-in code', SIGN_IN_CODE);
     await waitForRoute(app, 'DisplayName');
     expect(await AsyncStorage.getAllKeys()).not.toContain('naveta/device/pendingSignInCode');
   });
@@ -143,7 +150,7 @@ describe('Code', () => {
 describe('an app that was killed', () => {
   test('reopens on Code, where the code still works', async () => {
     const app = await (await openCodeScreen()).restart();
-    await pasteText('Sign-in code', SIGN_IN_CODE);
+    await fillField('Sign-in code', SIGN_IN_CODE);
     await waitForRoute(app, 'DisplayName');
   });
 

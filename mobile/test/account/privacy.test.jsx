@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { failRoute, pressButton, pressLastButton, renderAsUser, waitForRoute } from './steps';
+import { pressButton, waitForRoute } from '../support';
+import { failRoute, pressLastButton, renderAsUser } from './support';
 
 const findDeleteButton = () => screen.findByRole('button', { name: 'Delete my account' });
 

@@ -1,13 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { darkTheme } from '../../styles/theme';
-import {
-  failRoute,
-  pasteText,
-  pressButton,
-  pressLastButton,
-  renderAsUser,
-  waitForRoute,
-} from './steps';
+import { fillField, pressButton, waitForRoute } from '../support';
+import { failRoute, pressLastButton, renderAsUser } from './support';
 
 const IBAN = 'RO49AAAA1B31007593840000';
 
@@ -48,7 +42,7 @@ describe('the display name', () => {
   async function typeNewName() {
     const rendered = await renderAsUser('Profile');
     await pressButton('Display name, Ana Pop');
-    await pasteText('Display name', 'Ștefania');
+    await fillField('Display name', 'Ștefania');
     return rendered;
   }
 
@@ -76,7 +70,7 @@ describe('the display name', () => {
 describe('the bank account', () => {
   test('is saved with the display name as its first holder', async () => {
     const { app, user } = await renderAsUser('BankAccount');
-    await pasteText('IBAN', 'ro49 aaaa 1b31 0075 9384 0000');
+    await fillField('IBAN', 'ro49 aaaa 1b31 0075 9384 0000');
     await pressButton('Save');
     await waitForRoute(app, 'Home');
     expect(user).toMatchObject({ iban: IBAN, holderName: 'Ana Pop' });
@@ -84,7 +78,7 @@ describe('the bank account', () => {
 
   test('is not saved with a typing error in the IBAN', async () => {
     const { user } = await renderAsUser('BankAccount');
-    await pasteText('IBAN', 'RO49AAAA1B31007593840001');
+    await fillField('IBAN', 'RO49AAAA1B31007593840001');
     await pressButton('Save');
     await screen.findByText(/has a typing error/);
     expect(user.iban).toBeNull();

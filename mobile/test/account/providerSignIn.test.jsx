@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 import { SIGN_IN_CODE } from '@naveta/dev/fake/routes/account.js';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { createFakeBackend, renderApp } from '../support';
-import { failRoute, listRequests, pasteText, pressButton, waitForRoute } from './steps';
+import { createFakeBackend, fillField, pressButton, renderApp, waitForRoute } from '../support';
+import { failRoute, listRequests } from './support';
 
 const START_ROUTE = 'POST /auth/providers/google/start';
 const SUCCESS_URL = 'naveta://welcome?providerCode=one-time-code';
@@ -75,7 +75,7 @@ test('an address that needs confirming is linked through the e-mail code', async
   await screen.findByText(/confirm that this address is yours/);
 
   restoreSessionRoute();
-  await pasteText('Sign-in code', SIGN_IN_CODE);
+  await fillField('Sign-in code', SIGN_IN_CODE);
   await waitForRoute(app, 'DisplayName');
   expect(listRequests(backend, 'POST /auth/session').at(-1).body).toEqual({
     ...link,

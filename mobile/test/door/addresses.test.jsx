@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { createFakeBackend, renderApp } from '../support';
-import { enterText, pressButton } from './support';
+import { createFakeBackend, pressButton, renderApp } from '../support';
+import { enterText } from './support';
 
 const ADDRESS = {
   label: 'Cottage',

@@ -1,8 +1,8 @@
 import { RuleError } from '@naveta/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { advanceTime, renderApp } from '../support';
-import { createClaim, enterText, pressButton } from './support';
+import { advanceTime, pressButton, renderApp } from '../support';
+import { createClaim, enterText } from './support';
 
 const SEND_ROUTE = 'POST /orders/:id/messages';
 

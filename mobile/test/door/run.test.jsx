@@ -1,7 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { advanceTime, createFakeBackend, renderApp } from '../support';
-import { createCollector, pressButton } from './support';
+import { advanceTime, createFakeBackend, pressButton, renderApp } from '../support';
+import { createCollector } from './support';
 
 jest.mock('expo-location', () => ({
   Accuracy: {},

@@ -16,10 +16,6 @@ export function createCollector(backend, fields) {
   return backend.createUser({ ...defaults, ...fields });
 }
 
-export async function pressButton(name, container = screen) {
-  await userEvent.press(await container.findByRole('button', { name }));
-}
-
 export async function chooseRadio(name) {
   await userEvent.press(await screen.findByRole('radio', { name }));
 }

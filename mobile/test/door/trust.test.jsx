@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
-import { advanceTime, createFakeBackend, renderApp } from '../support';
-import { chooseRadio, createClaim, createCollector, enterText, pressButton } from './support';
+import { advanceTime, createFakeBackend, pressButton, renderApp } from '../support';
+import { chooseRadio, createClaim, createCollector, enterText } from './support';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

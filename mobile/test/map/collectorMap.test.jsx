@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { NEARBY_REFRESH_INTERVAL_MS } from '../../hooks/map/useNearbyOrders';
-import { advanceTime } from '../support';
+import { advanceTime, pressButton } from '../support';
 import {
   BUCHAREST,
   createMarket,
@@ -8,7 +8,6 @@ import {
   IASI,
   mockDevice,
   openMap,
-  pressButton,
   pressMarker,
   signalMapReady,
   turnOnSwitch,

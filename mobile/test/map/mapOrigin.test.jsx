@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { advanceTime, renderApp } from '../support';
+import { advanceTime, fillField, pressButton, renderApp } from '../support';
 import {
   BUCHAREST,
   createMarket,
-  fillField,
   holdPosition,
   IASI,
   mockDevice,
   openMap,
-  pressButton,
   signalMapReady,
 } from './support';
 

@@ -2,17 +2,8 @@ import { SAMPLE_PLACE } from '@naveta/dev/fake/routes/map.js';
 import { RuleError } from '@naveta/rules';
 import { screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { advanceTime } from '../support';
-import {
-  BUCHAREST,
-  dragMapTo,
-  fillField,
-  fillOrder,
-  mockDevice,
-  openOrderForm,
-  pressButton,
-  submitOrder,
-} from './support';
+import { advanceTime, fillField, pressButton } from '../support';
+import { BUCHAREST, dragMapTo, fillOrder, mockDevice, openOrderForm, submitOrder } from './support';
 
 jest.mock('expo-location');
 

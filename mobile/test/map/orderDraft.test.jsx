@@ -1,12 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { createFakeBackend } from '../support';
+import { createFakeBackend, fillField, pressButton } from '../support';
 import {
   BUCHAREST,
-  fillField,
   fillOrder,
   mockDevice,
   openOrderForm,
-  pressButton,
   submitOrder,
   turnOnSwitch,
 } from './support';

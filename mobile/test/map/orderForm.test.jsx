@@ -1,13 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { advanceTime, createFakeBackend } from '../support';
-import {
-  fillField,
-  fillOrder,
-  openOrderForm,
-  pressButton,
-  submitOrder,
-  turnOnSwitch,
-} from './support';
+import { advanceTime, createFakeBackend, fillField, pressButton } from '../support';
+import { fillOrder, openOrderForm, submitOrder, turnOnSwitch } from './support';
 
 jest.mock('expo-location');
 

@@ -1,9 +1,9 @@
 // A test file that uses these helpers must call `jest.mock('expo-location')`.
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { Dimensions } from 'react-native';
 import { TILE_SIZE } from '../../utils/mapCamera';
-import { createFakeBackend, renderApp } from '../support';
+import { createFakeBackend, fillField, pressButton, renderApp } from '../support';
 
 export const BUCHAREST = { lat: 44.436, lng: 26.103 };
 export const IASI = { lat: 47.167, lng: 27.6 };
@@ -33,15 +33,6 @@ export function holdPosition() {
   });
   Location.getCurrentPositionAsync.mockReturnValue(pendingLocation);
   return (position) => act(async () => resolveLocation(toLocation(position)));
-}
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function fillField(label, text) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
 }
 
 /** Creates a collector, and an open order for each of `orderFields`. */

@@ -1,14 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { POLL_INTERVAL_MS } from '../../hooks/orders/useMyOrders';
-import { advanceTime } from '../support';
+import { advanceTime, fillField, pressButton } from '../support';
 import {
   createScenario,
-  fillField,
   findButton,
   listRequests,
   POSITION,
-  pressButton,
   renderAs,
   renderOrder,
   setOrigin,

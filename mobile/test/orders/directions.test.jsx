@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { createScenario, findButton, pressButton, renderOrder } from './support';
+import { pressButton } from '../support';
+import { createScenario, findButton, renderOrder } from './support';
 
 const POINT = '44.435678,26.102345';
 

@@ -1,14 +1,8 @@
 import { RuleError } from '@naveta/rules';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import {
-  createScenario,
-  fillField,
-  findButton,
-  listRequests,
-  pressButton,
-  renderOrder,
-} from './support';
+import { fillField, pressButton } from '../support';
+import { createScenario, findButton, listRequests, renderOrder } from './support';
 
 const COUNT_LABEL = 'Bottles handed over';
 

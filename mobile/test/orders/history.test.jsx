@@ -1,14 +1,8 @@
 import { RuleError } from '@naveta/rules';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import {
-  addOrder,
-  createScenario,
-  findButton,
-  pressButton,
-  renderAs,
-  renderOrder,
-} from './support';
+import { pressButton } from '../support';
+import { addOrder, createScenario, findButton, renderAs, renderOrder } from './support';
 
 const renderHistory = (role, scenario) => renderAs(role, scenario, { route: 'History' });
 const selectFilter = (name) => userEvent.press(screen.getByRole('radio', { name }));

@@ -1,6 +1,6 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
-import { createFakeBackend, renderApp } from '../support';
-import { addOrder, createScenario, pressButton, renderAs } from './support';
+import { createFakeBackend, pressButton, renderApp } from '../support';
+import { addOrder, createScenario, renderAs } from './support';
 
 const EMPTY_TEXT = 'No orders yet – post your first pickup';
 

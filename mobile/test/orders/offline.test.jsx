@@ -1,14 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { POLL_INTERVAL_MS } from '../../hooks/orders/useMyOrders';
-import { advanceTime } from '../support';
-import {
-  ADDRESS_TEXT,
-  createScenario,
-  fillField,
-  findButton,
-  pressButton,
-  renderOrder,
-} from './support';
+import { advanceTime, fillField, pressButton } from '../support';
+import { ADDRESS_TEXT, createScenario, findButton, renderOrder } from './support';
 
 async function renderOffline(role, status) {
   const scenario = createScenario(status);

@@ -2,15 +2,8 @@ import { screen, within } from '@testing-library/react-native';
 import { POLL_INTERVAL_MS } from '../../hooks/orders/useMyOrders';
 import { REQUEST_TIMEOUT_MS } from '../../services/api/client';
 import * as orderFigures from '../../utils/orderFigures';
-import { advanceTime } from '../support';
-import {
-  createScenario,
-  findButton,
-  listRequests,
-  pressButton,
-  renderAs,
-  renderOrder,
-} from './support';
+import { advanceTime, pressButton } from '../support';
+import { createScenario, findButton, listRequests, renderAs, renderOrder } from './support';
 
 const countPolls = (scenario) => listRequests(scenario, '/orders/mine').length;
 

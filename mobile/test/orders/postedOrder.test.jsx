@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
 import { POLL_INTERVAL_MS } from '../../hooks/orders/useMyOrders';
-import { advanceTime } from '../support';
-import { createScenario, findButton, listRequests, pressButton, renderOrder } from './support';
+import { advanceTime, pressButton } from '../support';
+import { createScenario, findButton, listRequests, renderOrder } from './support';
 
 function createReleasedScenario() {
   const scenario = createScenario('claimed');
@@ -84,6 +84,7 @@ test('a polled claim closes the Cancel dialog', async () => {
   await pressButton('Cancel order');
   scenario.backend.transitionOrder(scenario.order, 'claim', scenario);
   await advanceTime(POLL_INTERVAL_MS);
+  await screen.findByRole('button', { name: 'Ask the collector to release' });
   expect(screen.queryByText(/Cancel this order\?|Plans changed\?/)).toBeNull();
 });
 

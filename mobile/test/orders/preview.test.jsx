@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { POLL_INTERVAL_MS } from '../../hooks/orders/useMyOrders';
-import { advanceTime } from '../support';
+import { advanceTime, pressButton } from '../support';
 import {
   addOrder,
   ADDRESS_TEXT,
@@ -10,7 +10,6 @@ import {
   findButton,
   listRequests,
   NOTE,
-  pressButton,
   renderAs,
   renderOrder,
   setOrigin,

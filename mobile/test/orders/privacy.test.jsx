@@ -1,13 +1,12 @@
 import { CLAIM_TIMEOUT_MS, HOUR_MS, MINUTE_MS } from '@naveta/rules';
 import { screen } from '@testing-library/react-native';
 import { POLL_INTERVAL_MS } from '../../hooks/orders/useMyOrders';
-import { advanceTime } from '../support';
+import { advanceTime, pressButton } from '../support';
 import {
   ADDRESS_TEXT,
   createScenario,
   NOTE,
   POSITION,
-  pressButton,
   readCacheText,
   readStorageText,
   renderOrder,

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ORIGIN_RECORD } from '../../hooks/map/useCollectorOrigin';
 import { createFakeBackend, renderApp } from '../support';
 
@@ -65,14 +65,6 @@ export function setOrigin(app, point) {
 
 export function findButton(name) {
   return screen.findByRole('button', { name });
-}
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-export async function fillField(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 export function listRequests({ backend }, pathSuffix) {

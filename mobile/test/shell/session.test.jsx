@@ -1,6 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { advanceTime, createFakeBackend, createMemoryTokenStore, renderApp } from '../support';
+import {
+  advanceTime,
+  createFakeBackend,
+  createMemoryTokenStore,
+  renderApp,
+  waitForRoute,
+} from '../support';
 import { renderSignedIn } from './renderSignedIn';
 
 const IBAN = 'RO49AAAA1B31007593840000';
@@ -9,10 +15,6 @@ const DRAFT_RECORD = { name: 'draft', version: 1 };
 
 async function readStoredText() {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-}
-
-function waitForRoute(app, name) {
-  return waitFor(() => expect(app.getCurrentRoute()?.name).toBe(name));
 }
 
 test('a token store that throws leads to Welcome', async () => {

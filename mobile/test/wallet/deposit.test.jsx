@@ -2,8 +2,8 @@ import { BANK_PAGE_URL, endDeposit, PAYMENT_SETTINGS } from '@naveta/dev/fake/ro
 import { RuleError } from '@naveta/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { advanceTime } from '../support';
-import { listRequestBodies, pressButton, renderMoneyScreen, typeText } from './support';
+import { advanceTime, fillField, pressButton } from '../support';
+import { listRequestBodies, renderMoneyScreen } from './support';
 
 const PAY_LABEL = 'Pay with Google Pay';
 
@@ -11,7 +11,7 @@ beforeEach(() => jest.useFakeTimers());
 
 async function payDeposit(options) {
   const rendered = await renderMoneyScreen('Deposit', options);
-  await typeText('Amount', '100');
+  await fillField('Amount', '100');
   await pressButton(PAY_LABEL);
   return rendered;
 }
@@ -27,7 +27,7 @@ describe('the amount', () => {
     ['1,000.00', '20.00 RON', '980.00 RON'],
   ])('%j shows a fee of %s and a net of %s', async (text, expectedFee, expectedNet) => {
     await renderMoneyScreen('Deposit');
-    await typeText('Amount', text);
+    await fillField('Amount', text);
     expect(screen.getByTestId('deposit-fee')).toHaveTextContent(`Fee (2%)${expectedFee}`);
     expect(screen.getByTestId('deposit-net')).toHaveTextContent(`To your wallet${expectedNet}`);
   });
@@ -40,7 +40,7 @@ describe('the amount', () => {
     ['', /Enter an amount/],
   ])('%j is refused inline, and opens no wallet', async (text, expectedMessage) => {
     const { deviceWallet } = await renderMoneyScreen('Deposit');
-    await typeText('Amount', text);
+    await fillField('Amount', text);
     await pressButton(PAY_LABEL);
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(deviceWallet.requestPayment).not.toHaveBeenCalled();

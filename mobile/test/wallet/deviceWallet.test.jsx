@@ -5,8 +5,7 @@ import { PAYMENT_SETTINGS } from '@naveta/dev/fake/routes/wallet.js';
 import { screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { NativeModules, Platform } from 'react-native';
-import { createFakeBackend, renderApp } from '../support';
-import { pressButton } from './support';
+import { createFakeBackend, pressButton, renderApp } from '../support';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 // Jest resolves this package's "main" field. Metro uses its "react-native" field, as here.

@@ -1,5 +1,4 @@
 import { PAYMENT_SETTINGS } from '@naveta/dev/fake/routes/wallet.js';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Button } from '../../components/ui';
 import { createFakeBackend, renderApp } from '../support';
 
@@ -31,16 +30,6 @@ export async function renderMoneyScreen(
   const { params, ...prepared } = (await prepare?.(backend, user)) ?? {};
   const app = await renderApp({ backend, user, language, deviceWallet, route, params });
   return { ...prepared, app, backend, user, deviceWallet };
-}
-
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-export async function typeText(label, text) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
 }
 
 export function listRequestBodies(backend, path) {

@@ -1,8 +1,8 @@
 import { endWithdrawal } from '@naveta/dev/fake/routes/wallet.js';
 import { DAY_MS, RuleError } from '@naveta/rules';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { advanceTime } from '../support';
-import { IBAN, pressButton, renderMoneyScreen } from './support';
+import { advanceTime, pressButton } from '../support';
+import { IBAN, renderMoneyScreen } from './support';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 8, 12) }));
 

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@naveta/rules';
 import { screen } from '@testing-library/react-native';
-import { advanceTime } from '../support';
-import { IBAN, listRequestBodies, pressButton, renderMoneyScreen, typeText } from './support';
+import { advanceTime, fillField, pressButton } from '../support';
+import { IBAN, listRequestBodies, renderMoneyScreen } from './support';
 
 const GROUPED_IBAN = 'RO49 AAAA 1B31 0075 9384 0000';
 
@@ -13,8 +13,8 @@ function renderWithdraw(options) {
 
 async function openReview({ amount = '30', iban = IBAN } = {}) {
   const rendered = await renderWithdraw();
-  await typeText('Amount', amount);
-  await typeText('IBAN', iban);
+  await fillField('Amount', amount);
+  await fillField('IBAN', iban);
   await pressButton('Continue');
   return rendered;
 }
@@ -22,7 +22,7 @@ async function openReview({ amount = '30', iban = IBAN } = {}) {
 describe('the amount', () => {
   it('shows the total with the fee', async () => {
     await renderWithdraw();
-    await typeText('Amount', '30');
+    await fillField('Amount', '30');
     expect(screen.getByTestId('withdrawal-total')).toHaveTextContent(/32\.00 RON/);
   });
 
@@ -50,13 +50,13 @@ describe('the IBAN', () => {
     'ro49-aaaa-1b31-0075-9384-0000',
   ])('%j is shown in groups of four', async (text) => {
     await renderWithdraw();
-    await typeText('IBAN', text);
+    await fillField('IBAN', text);
     expect(screen.getByLabelText('IBAN')).toHaveDisplayValue(GROUPED_IBAN);
   });
 
   it('is not regrouped during an edit in its middle', async () => {
     await renderWithdraw({ iban: IBAN });
-    await typeText('IBAN', 'RO49 AAA 1B31 0075 9384 0000');
+    await fillField('IBAN', 'RO49 AAA 1B31 0075 9384 0000');
     expect(screen.getByLabelText('IBAN')).toHaveDisplayValue('RO49 AAA 1B31 0075 9384 0000');
   });
 
@@ -65,13 +65,13 @@ describe('the IBAN', () => {
     ['DE89370400440532013000', /is not Romanian/],
   ])('%s is refused as it is typed', async (text, expectedMessage) => {
     await renderWithdraw();
-    await typeText('IBAN', text);
+    await fillField('IBAN', text);
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
   it('shows no error while it is only unfinished', async () => {
     await renderWithdraw();
-    await typeText('IBAN', 'RO49AA');
+    await fillField('IBAN', 'RO49AA');
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
@@ -83,7 +83,7 @@ describe('the IBAN', () => {
 
   it('names a well-known bank', async () => {
     await renderWithdraw();
-    await typeText('IBAN', 'RO37BTRL0000000000000001');
+    await fillField('IBAN', 'RO37BTRL0000000000000001');
     expect(screen.getByText('A valid IBAN at Banca Transilvania.')).toBeOnTheScreen();
   });
 
@@ -97,7 +97,7 @@ describe('the IBAN', () => {
 
   it('is not discarded without a question', async () => {
     const { app } = await renderWithdraw();
-    await typeText('IBAN', 'RO49AA');
+    await fillField('IBAN', 'RO49AA');
     await app.goBack();
     expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
   });
@@ -146,8 +146,8 @@ describe('the review', () => {
 describe('a withdrawal that is typed again after a restart', () => {
   async function repeatAfterRestart(app) {
     await app.restart({ route: 'Withdraw' });
-    await typeText('Amount', '20');
-    await typeText('IBAN', IBAN);
+    await fillField('Amount', '20');
+    await fillField('IBAN', IBAN);
     await pressButton('Continue');
     await pressButton('Confirm withdrawal');
     await screen.findByText('Pending');

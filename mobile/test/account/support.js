@@ -1,24 +1,10 @@
 import { RuleError } from '@naveta/rules';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeBackend, renderApp } from '../support';
-
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 /** Presses the dialog's button where the screen behind it has one of the same name. */
 export async function pressLastButton(name) {
   await act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
-}
-
-export async function pasteText(label, text) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-}
-
-export function waitForRoute(app, routeName) {
-  return waitFor(() => expect(app.getCurrentRoute().name).toBe(routeName));
 }
 
 export function listRequests(backend, routeKey) {
