@@ -69,7 +69,7 @@ export function useMarkNotificationsRead() {
   });
 }
 
-function getDestination({ kind, orderId }) {
+export function getDestination({ kind, orderId }) {
   if (orderId) return { name: kind === 'message' ? 'Messages' : 'Order', params: { orderId } };
   return { name: 'Tabs', params: { screen: ACCOUNT_KINDS.includes(kind) ? 'Profile' : 'Wallet' } };
 }

@@ -1,8 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useShowToast } from '../../context/ToastContext';
-import { useOpenNotification } from './useNotificationFeed';
+import { getDestination, useOpenNotification } from './useNotificationFeed';
 import { useUserFieldSync } from '../account/useUserFieldSync';
+
+/** Returns true if `route` already shows the order or the messages that `notification` opens. */
+function isShownByRoute(notification, route) {
+  const { name, params } = getDestination(notification);
+  return route?.name === name && route.params?.orderId === params.orderId;
+}
 
 /**
  * Connects the optional Notifier for as long as a user is signed in. A Notifier has two methods:
@@ -13,12 +20,14 @@ import { useUserFieldSync } from '../account/useUserFieldSync';
  */
 export function useNotifier() {
   const { notifier } = useServices();
+  const navigation = useNavigation();
   const showToast = useShowToast();
   const openNotification = useOpenNotification();
   const [pushToken, setPushToken] = useState(undefined);
   useUserFieldSync('pushToken', pushToken);
 
   const showMessage = useEffectEvent((notification) => {
+    if (isShownByRoute(notification, navigation.getCurrentRoute())) return;
     showToast({
       tone: 'info',
       icon: 'bell-outline',
