@@ -1,14 +1,10 @@
-import { createRequire } from 'node:module';
-
 import { createDevelopmentApp } from '@naveta/dev/backend/developmentApp.js';
 import { startTestServer } from '@naveta/server/test/support/testServer.js';
 import { test as baseTest, expect } from '@playwright/test';
 
 import { getLaunchOptions } from './chromium.js';
 import { openPhone } from './phone.js';
-
-// mobile/ imports without file extensions, which Playwright resolves only for `require`.
-const { createI18n } = createRequire(import.meta.url)('../../mobile/localization/i18n.js');
+import { createTranslator } from './translations.js';
 
 export const test = baseTest.extend({
   launchOptions: [getLaunchOptions(), { scope: 'worker' }],
@@ -16,7 +12,7 @@ export const test = baseTest.extend({
   language: ['en', { option: true }],
 
   /** The app's translation function for `language`. */
-  t: ({ language }, use) => use(createI18n(language).t),
+  t: async ({ language }, use) => use(await createTranslator(language)),
 
   /** The real backend with its worker and the stand-in servers, on a database of its own. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
