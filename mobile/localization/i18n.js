@@ -12,9 +12,9 @@ export function selectLanguage(deviceLocales) {
   return locale?.languageCode ?? FALLBACK_LANGUAGE;
 }
 
-/** Keeps a number and its unit on one line of a sentence. */
+/** Keeps a number and its unit or month on one line of a sentence. */
 function preventLineBreaks(text) {
-  return text.replaceAll(' ', '\u00a0');
+  return text.replace(/(\d) /g, '$1\u00a0');
 }
 
 function createTranslator(language) {
@@ -41,7 +41,7 @@ export function createI18n(language) {
   const templateFormats = {
     bottles: formatters.formatBottles,
     date: formatters.formatDate,
-    dateTime: formatters.formatDateTime,
+    dateTime: (date) => preventLineBreaks(formatters.formatDateTime(date)),
     distance: (distanceKm) => preventLineBreaks(formatters.formatDistance(distanceKm)),
     money: (amountBani) => preventLineBreaks(formatters.formatMoney(amountBani)),
     number: formatters.formatNumber,

@@ -2,12 +2,14 @@ import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, spacing } from '../../styles';
 import { getTabBarClearance } from '../navigation/tabBarLayout';
-import { FadeIn, Icon, IconTile, Text, Touchable } from '../ui';
+import { FadeIn, Icon, LeadingTile, Text, Touchable } from '../ui';
 import { TONE_ICONS } from '../ui/Notice';
 import { useAnnouncement } from '../ui/useAnnouncement';
 
 const BASE_DURATION_MS = 3000;
 const DURATION_PER_CHARACTER_MS = 50;
+/** A toast with `onPress` is a preview of the screen that it opens. */
+const PREVIEW_LINE_COUNT = 2;
 
 export function Toast({ toast, onDismiss }) {
   const { message, tone = 'success', icon = TONE_ICONS[tone], onPress } = toast;
@@ -35,8 +37,8 @@ export function Toast({ toast, onDismiss }) {
         onPress={handlePress}
         style={styles.toast}
       >
-        <IconTile round icon={icon} tone={tone} size={32} />
-        <Text flex variant="label" color="onToast">
+        <LeadingTile round icon={icon} tone={tone} size={32} />
+        <Text flex variant="label" color="onToast" numberOfLines={onPress && PREVIEW_LINE_COUNT}>
           {message}
         </Text>
         {onPress && <Icon name="chevron-right" color="onToast" />}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles';
 import { PagedList, useContentPadding } from '../common';
+import { TabBarFade } from '../navigation/TabBarFade';
 import { ClaimsStrip } from '../orders/ClaimsStrip';
 import { EmptyState, Text } from '../ui';
 import { BalanceBanner } from './BalanceBanner';
@@ -32,14 +33,17 @@ export function NearbyList({ search }) {
   );
 
   return (
-    <PagedList
-      query={search.query}
-      getItems={getOrders}
-      renderItem={renderOrder}
-      header={header}
-      empty={<EmptyState {...describeEmptySearch(search, t)} />}
-      contentContainerStyle={{ ...contentPadding, paddingTop: spacing.sm }}
-    />
+    <>
+      <PagedList
+        query={search.query}
+        getItems={getOrders}
+        renderItem={renderOrder}
+        header={header}
+        empty={<EmptyState {...describeEmptySearch(search, t)} />}
+        contentContainerStyle={{ ...contentPadding, paddingTop: spacing.sm }}
+      />
+      <TabBarFade />
+    </>
   );
 }
 

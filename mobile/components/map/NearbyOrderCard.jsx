@@ -11,21 +11,10 @@ import { StyleSheet } from 'react-native';
 import { useSession } from '../../context/SessionContext';
 import { useCollectorOrigin } from '../../hooks/map/useCollectorOrigin';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../styles';
 import { OrderHints } from '../door';
+import { OrderAge } from '../orders/RelativeTime';
 import { Card, Chip, Column, Icon, Row, Text } from '../ui';
-
-function AgeText({ createdAt }) {
-  const { formatRelativeTime } = useFormatters();
-  // The device's clock can be behind the server's.
-  const now = Math.max(useNow(), Date.parse(createdAt));
-  return (
-    <Text variant="caption" color="textSecondary">
-      {formatRelativeTime(createdAt, now)}
-    </Text>
-  );
-}
 
 /** An open order in public form, on the map and in the list. It opens the preview. */
 export const NearbyOrderCard = memo(function NearbyOrderCard({ order }) {
@@ -62,7 +51,7 @@ export const NearbyOrderCard = memo(function NearbyOrderCard({ order }) {
         <Icon name="near-me" size={18} color="primary" />
         <Row flex wrap gap="none" style={styles.spread}>
           <Text variant="label">{formatDistance(distanceKm)}</Text>
-          <AgeText createdAt={order.createdAt} />
+          <OrderAge order={order} />
         </Row>
         <Icon name="chevron-right" color="primary" />
       </Row>

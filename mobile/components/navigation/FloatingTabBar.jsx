@@ -1,14 +1,13 @@
 import { BlurView } from 'expo-blur';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { playTapHaptic } from '../../services/device/haptics';
 import { createStyleHook, spacing, useAppTheme } from '../../styles';
 import { Icon, Text, Touchable } from '../ui';
+import { TabBarFade } from './TabBarFade';
 import {
   CENTER_BUTTON_OVERHANG,
   CENTER_BUTTON_SIZE,
-  getTabBarClearance,
   getTabBarOffset,
   TAB_BAR_HEIGHT,
 } from './tabBarLayout';
@@ -63,7 +62,7 @@ function TabButton({ name, isCenter, isSelected, onPress }) {
 /** The floating capsule. `destinations` holds five route names; the middle one is the raised disc. */
 export function FloatingTabBar({ destinations, state, navigation, insets }) {
   const styles = useStyles();
-  const { colors, isDark } = useAppTheme();
+  const { isDark } = useAppTheme();
   const selectedName = state.routes[state.index].name;
   const sideMargin = useWindowDimensions().width < 360 ? spacing.sm : spacing.lg;
   const position = { right: sideMargin, bottom: getTabBarOffset(insets), left: sideMargin };
@@ -75,13 +74,7 @@ export function FloatingTabBar({ destinations, state, navigation, insets }) {
 
   return (
     <>
-      {selectedName !== 'Map' && (
-        <LinearGradient
-          colors={[`${colors.page}00`, colors.page]}
-          locations={[0, 0.6]}
-          style={[styles.contentFade, { height: getTabBarClearance(insets) }]}
-        />
-      )}
+      {selectedName !== 'Map' && <TabBarFade />}
       <View role="tablist" style={[styles.container, position]}>
         <View style={styles.capsule}>
           <BlurView
@@ -106,7 +99,6 @@ export function FloatingTabBar({ destinations, state, navigation, insets }) {
 }
 
 const useStyles = createStyleHook(({ colors, radii, shadows }) => ({
-  contentFade: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
   container: {
     position: 'absolute',
     height: TAB_BAR_HEIGHT + CENTER_BUTTON_OVERHANG,

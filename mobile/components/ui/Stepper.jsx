@@ -5,12 +5,15 @@ import { FieldError, Input } from './Input';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
+/** At a larger scale, a 320-point screen cuts the placeholder "10–500" to "10–50". */
+const MAX_FONT_SCALE = 1.2;
+
 /** A numeric Input between two buttons. `decrease` and `increase` are `{ label, disabled, onPress }`. */
 export function Stepper({ label, value, error, decrease, increase, ...inputProps }) {
   return (
     <Column gap="sm">
       <Text variant="label">{label}</Text>
-      <Row>
+      <Row gap="sm">
         <IconButton variant="tonal" icon="minus" {...decrease} />
         <Input
           large
@@ -18,6 +21,7 @@ export function Stepper({ label, value, error, decrease, increase, ...inputProps
           label={label}
           accessibilityHint={error}
           invalid={Boolean(error)}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           inputMode="numeric"
           returnKeyType="done"
           value={value}

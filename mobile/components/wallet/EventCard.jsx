@@ -46,7 +46,7 @@ function useEventText({ kind, amountBani, isHoldOnly, rows, createdAt, bottleCou
   const subtitleItems = [
     formatTime(createdAt),
     bottleCount && formatBottles(bottleCount),
-    kind === 'withdrawal' && `••••\u00a0${withdrawal.iban.slice(-4)}`,
+    kind === 'withdrawal' && `IBAN …${withdrawal.iban.slice(-4)}`,
     kind === 'withdrawal_refund' && t('wallet:withdrawal.refunded'),
   ];
   const subtitle = subtitleItems.filter(Boolean).join(' · ');
