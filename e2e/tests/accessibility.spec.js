@@ -1,7 +1,7 @@
 import axe from 'axe-core';
 
 import { VIEWPORTS, expect, test } from '../support/index.js';
-import { findOverflowingText, scaleText } from '../support/layout.js';
+import { findOverflowingText, findSplitWords, scaleText } from '../support/layout.js';
 import { listScreenStates, setAppearance } from '../support/screenStates.js';
 
 async function findSeriousViolations(page) {
@@ -26,5 +26,6 @@ for (const { name, openState } of await listScreenStates()) {
     expect.soft(await findOverflowingText(page), 'overflow at 100% text').toEqual([]);
     await scaleText(page, 2);
     expect.soft(await findOverflowingText(page), 'overflow at 200% text').toEqual([]);
+    expect.soft(await findSplitWords(page), 'split words at 200% text').toEqual([]);
   });
 }

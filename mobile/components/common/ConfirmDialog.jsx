@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { createStyleHook } from '../../styles';
-import { Button, Column, FadeIn, IconTile, Text } from '../ui';
+import { Button, Column, FadeIn, IconTile, Text, useIsNarrowLayout } from '../ui';
 import { ErrorNotice } from './ErrorNotice';
 import { OnlineButton } from './OnlineButton';
 
@@ -26,6 +26,7 @@ export function ConfirmDialog({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
   useEffect(() => {
     if (visible) Keyboard.dismiss();
   }, [visible]);
@@ -50,7 +51,7 @@ export function ConfirmDialog({
         <FadeIn role="dialog" aria-label={title} style={styles.dialog}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <Column gap="sm" align="center">
-              {icon && (
+              {icon && !isNarrowLayout && (
                 <IconTile round icon={icon} size={56} tone={destructive ? 'danger' : 'success'} />
               )}
               <Text role="heading" variant="heading" align="center">
