@@ -2,12 +2,12 @@
 
 import { seedDatabase } from '@naveta/dev/backend/seed/index.js';
 import { TEST_LOGINS, TEST_RECYCLER_ADDRESS } from '@naveta/dev/backend/seed/sampleData.js';
-import { importSampleExtract } from '@naveta/dev/places/sampleExtract.js';
 import { runInTransaction } from '@naveta/server/src/db/transactions.js';
 import { createSession } from '@naveta/server/src/users/sessions.js';
 import { createHttpClient } from '@naveta/server/test/support/httpClient.js';
 
 import { createClaimedOrder, createPickedUpOrder, getVisibleText } from '../support/index.js';
+import { waitForStableScreen } from '../support/screenStates.js';
 
 async function signIn({ context, url }, { email }) {
   const { id } = await context.models.User.findOne({ where: { email } });
@@ -35,8 +35,11 @@ export const screens = {
 
   async map({ server, openApp }) {
     const { collector } = await seedTestLogins(server);
-    await importSampleExtract(server.context);
     const page = await openApp(collector);
+    await page.getByTestId('map-marker').nth(5).waitFor({ state: 'attached' });
+    await waitForStableScreen(page);
+    await page.getByTestId('map').press('+');
+    await waitForStableScreen(page);
     await page.getByRole('button', { name: 'Calea Moșilor' }).click();
     await page.getByTestId('nearby-order').waitFor();
     return page;
