@@ -13,7 +13,8 @@ export const NotificationCard = memo(function NotificationCard({ notification, n
   const { text, read, createdAt } = notification;
   const { name, icon, tone } = getCategory(notification);
   const age = formatRelativeTime(createdAt, now);
-  const description = `${text} ${age}`;
+  const title = t(`notifications:categories.${name}`);
+  const description = `${title}, ${age}. ${text}`;
 
   return (
     <Card
@@ -24,9 +25,7 @@ export const NotificationCard = memo(function NotificationCard({ notification, n
       <Row>
         <LeadingTile round size={40} icon={icon} tone={tone} />
         <Column flex gap="none">
-          <Text variant={read ? 'body' : 'bodyStrong'}>
-            {t(`notifications:categories.${name}`)}
-          </Text>
+          <Text variant={read ? 'body' : 'bodyStrong'}>{title} </Text>
           <Text variant="small" color="textSecondary">
             {age}
           </Text>
