@@ -15,7 +15,6 @@ const CANDIDATE_GROWTH_FACTOR = 4;
 function buildNearestSql({ filterSql, hasCursor, limit }) {
   const cursorSql = hasCursor ? 'AND map_point <-> point($x, $y) >= $minDistance' : '';
   return markPrepared(`
-  SELECT * FROM (
     SELECT id, status, version,
       declared_count AS "declaredCount",
       area_text AS "areaText",
@@ -25,15 +24,13 @@ function buildNearestSql({ filterSql, hasCursor, limit }) {
       pickup_hours AS "pickupHours",
       mostly_glass AS "mostlyGlass",
       stairs_without_lift AS "stairsWithoutLift",
-      reliable_recycler AS "reliableRecycler",
-      map_point <-> point($x, $y) AS "mercatorDistance"
-    FROM orders
-    WHERE ${filterSql} ${cursorSql}
-    ORDER BY map_point <-> point($x, $y)
-    LIMIT ${limit}
-  ) AS nearest
-  WHERE "mercatorDistance" <= $maxDistance
-  ORDER BY "mercatorDistance"`);
+      reliable_recycler AS "reliableRecycler"
+    FROM (
+      SELECT *, map_point <-> point($x, $y) AS mercator_distance FROM orders
+      WHERE ${filterSql} ${cursorSql}
+      ORDER BY mercator_distance LIMIT ${limit}
+    ) AS nearest
+    WHERE mercator_distance <= $maxDistance`);
 }
 
 /** Orders in one rounding cell tie on distance, and are then sorted by their random ids. */
@@ -69,7 +66,7 @@ async function findNearestMatches(context, search, { localTime, matchCount }) {
     if (rows.length < limit) return matches;
     if (matches.length < matchCount) continue;
     const reach = calculateMercatorRange(origin, matches[matchCount - 1].distanceKm).max;
-    if (rows.at(-1).mercatorDistance > reach) return matches;
+    if (calculateMercatorRange(origin, matches.at(-1).distanceKm).min > reach) return matches;
   }
 }
 
