@@ -9,8 +9,8 @@ import { slicePage } from '../../http/cursor.js';
 const HISTORY_PAGE_SIZE = 20;
 const ROLE_COLUMNS = { recycler: 'recycler_id', collector: 'collector_id' };
 
-/** `sourceSql` selects whole rows of orders. Live orders come first, then the latest ended. */
-function buildPartySql(sourceSql) {
+/** `idsSql` selects order ids. Live orders come first, then the latest ended. */
+function buildPartySql(idsSql) {
   return `
     SELECT o.id, o.status, o.version, o.lat, o.lng, o.note, o.approximate,
       o.recycler_id AS "recyclerId",
@@ -56,15 +56,19 @@ function buildPartySql(sourceSql) {
         ) ORDER BY id)
         FROM order_events WHERE order_id = o.id
       ) AS events
-    FROM (${sourceSql}) AS o
+    FROM orders AS o
+    WHERE o.id = ANY(ARRAY(${idsSql}))
     ORDER BY o.ended_at DESC, CASE WHEN o.ended_at IS NULL THEN o.created_at END DESC, o.id DESC`;
 }
 
-/** Joins one index scan for each of `roles`. `conditionSql` may end with ORDER BY and LIMIT. */
+/**
+ * Joins one index scan for each of `roles`. `conditionSql` may end with ORDER BY and LIMIT. Asking
+ * for ids alone keeps a plan made for a typical user from sorting all of a busy collector's orders.
+ */
 function buildRoleUnionSql(conditionSql, roles = Object.keys(ROLE_COLUMNS)) {
   return roles
     .map(
-      (role) => `(SELECT * FROM orders WHERE ${ROLE_COLUMNS[role]} = $userId AND ${conditionSql})`,
+      (role) => `(SELECT id FROM orders WHERE ${ROLE_COLUMNS[role]} = $userId AND ${conditionSql})`,
     )
     .join(' UNION ALL ');
 }
@@ -77,17 +81,17 @@ const CURRENT_ORDERS_SQL = buildPartySql(`
   ${buildRoleUnionSql(`ended_at IS NOT NULL ${LATEST_ENDED_FIRST} LIMIT ${RECENT_ORDER_COUNT}`)}`);
 
 const ONE_ORDER_SQL = buildPartySql(
-  'SELECT * FROM orders WHERE id = $orderId AND $userId IN (recycler_id, collector_id)',
+  'SELECT id FROM orders WHERE id = $orderId AND $userId IN (recycler_id, collector_id)',
 );
 
 async function selectPartyOrders(context, sql, bind) {
-  const rows = await selectRows(context, markPrepared(sql), bind);
+  const rows = await selectRows(context, sql, bind);
   return rows.map((row) => toPartyOrder(row, bind.userId));
 }
 
 /** The user's live and recently ended orders, in both roles. */
 export function listCurrentOrders(context, userId) {
-  return selectPartyOrders(context, CURRENT_ORDERS_SQL, { userId });
+  return selectPartyOrders(context, markPrepared(CURRENT_ORDERS_SQL), { userId });
 }
 
 export function listAllOrders(context, userId) {
@@ -96,7 +100,10 @@ export function listAllOrders(context, userId) {
 
 /** Returns null unless the user is the order's recycler or current collector. */
 export async function findPartyOrder(context, { orderId, userId }) {
-  const [order = null] = await selectPartyOrders(context, ONE_ORDER_SQL, { orderId, userId });
+  const [order = null] = await selectPartyOrders(context, markPrepared(ONE_ORDER_SQL), {
+    orderId,
+    userId,
+  });
   return order;
 }
 
