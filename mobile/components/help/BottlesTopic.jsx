@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Divider, Icon, Row, Text } from '../ui';
+import { Card, Divider, Icon, Row, Text } from '../ui';
 import { ContainerDrawing } from './ContainerDrawing';
 import { QuestionList } from './QuestionList';
 
